@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#274b46';
+const APPLICATION_ID = 'app.panokeep';
+
+const { API_URL, PUBLIC_BASE_URL, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = process.env;
+
+// Google's iOS redirect scheme is the client id with its dot-separated labels reversed.
+const googleSignInPlugins: ExpoConfig['plugins'] = GOOGLE_IOS_CLIENT_ID
+  ? [
+      [
+        '@react-native-google-signin/google-signin',
+        { iosUrlScheme: GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.') },
+      ],
+    ]
+  : [];
+
+const config: ExpoConfig = {
+  name: 'Panokeep',
+  slug: 'panokeep',
+  scheme: 'panokeep',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  backgroundColor: '#fbfbfe',
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy the session tokens and the cached client records off the device.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    'expo-background-task',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    ...googleSignInPlugins,
+  ],
+  extra: {
+    apiUrl: API_URL,
+    publicBaseUrl: PUBLIC_BASE_URL ?? API_URL,
+    googleWebClientId: GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId: GOOGLE_IOS_CLIENT_ID,
+  },
+};
+
+export default config;
