@@ -1,0 +1,70 @@
+import { clsx } from 'clsx';
+import { ScrollView, View } from 'react-native';
+
+import type { Option } from './option';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function Chip({ label, isSelected, onPress, disabled = false }: ChipProps) {
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={clsx('min-h-11 justify-center', disabled && 'opacity-50')}
+    >
+      <View
+        className={clsx(
+          'min-h-9 justify-center rounded-full border px-3',
+          isSelected ? 'border-chip-active bg-chip-active' : 'border-skeleton',
+        )}
+      >
+        <Text preset="secondary" weight="medium" color={isSelected ? 'surface' : 'neutral'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipRowProps<Value> {
+  options: readonly (Option<Value> & { count?: number })[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+/** Extends through the parent's gutter, so that chips scroll to the edges of the screen. */
+export function ChipRow<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  disabled,
+}: ChipRowProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-gutter shrink-0 grow-0"
+      contentContainerClassName="gap-1.5 px-gutter"
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+          isSelected={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

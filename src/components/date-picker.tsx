@@ -1,0 +1,90 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { colors } from '@/theme/tokens';
+
+import { Button } from './button';
+import { Sheet } from './sheets/sheet';
+
+export interface DatePickerProps {
+  isOpen: boolean;
+  title: string;
+  /** A calendar date as YYYY-MM-DD. */
+  value: string | null;
+  /** Receives the confirmed date, or null when the user clears it. */
+  onChange: (value: string | null) => void;
+  onClose: () => void;
+}
+
+// Both conversions use the device's time zone; `new Date(text)` and `toISOString` would use UTC.
+function parseCalendarDate(value: string | null): Date {
+  return dayjs(value ?? undefined).toDate();
+}
+
+function formatCalendarDate(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+function AndroidDatePicker({ isOpen, value, onChange, onClose }: DatePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseCalendarDate(value),
+      neutralButton: value === null ? undefined : { label: 'Clear' },
+      onValueChange: (_event, date) => onChange(formatCalendarDate(date)),
+      onNeutralButtonPress: () => onChange(null),
+      onDismiss: onClose,
+    });
+  });
+
+  useEffect(() => {
+    if (isOpen) openDialog();
+  }, [isOpen]);
+
+  return null;
+}
+
+function IosCalendar({ value, onChange }: Pick<DatePickerProps, 'value' | 'onChange'>) {
+  const [draftDate, setDraftDate] = useState(() => parseCalendarDate(value));
+  return (
+    <>
+      <View className="items-center">
+        <DateTimePicker
+          testID="date-picker"
+          mode="date"
+          display="inline"
+          themeVariant="light"
+          accentColor={colors['primary-fill']}
+          value={draftDate}
+          onValueChange={(_event, date) => setDraftDate(date)}
+        />
+      </View>
+      <View className="flex-row gap-2.5">
+        {value !== null && (
+          <Button
+            label="Clear date"
+            variant="secondary"
+            className="flex-1"
+            onPress={() => onChange(null)}
+          />
+        )}
+        <Button
+          label="Done"
+          className="flex-1"
+          onPress={() => onChange(formatCalendarDate(draftDate))}
+        />
+      </View>
+    </>
+  );
+}
+
+export function DatePicker(props: DatePickerProps) {
+  if (Platform.OS === 'android') return <AndroidDatePicker {...props} />;
+  return (
+    <Sheet isOpen={props.isOpen} title={props.title} onClose={props.onClose}>
+      <IosCalendar value={props.value} onChange={props.onChange} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+
+import { useServices } from '@/services/services';
+
+import type { FieldProps } from './field-cell';
+import { PressableField } from './pressable-field';
+
+export interface DateFieldProps extends FieldProps {
+  /** A calendar date as YYYY-MM-DD. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+  placeholder?: string;
+}
+
+export function DateField({ value, onChange, placeholder = 'No date', ...props }: DateFieldProps) {
+  const { DatePicker } = useServices();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <>
+      <PressableField
+        {...props}
+        icon="calendar-outline"
+        value={value ? dayjs(value).format('MMM D, YYYY') : null}
+        placeholder={placeholder}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <DatePicker
+        isOpen={isPickerOpen}
+        title={props.label}
+        value={value}
+        onClose={() => setIsPickerOpen(false)}
+        onChange={(date) => {
+          setIsPickerOpen(false);
+          onChange(date);
+        }}
+      />
+    </>
+  );
+}
