@@ -1,0 +1,82 @@
+import type { RankedTour } from '@/features/tours/attention';
+import { getRecordedPrice, getRenewalPrice } from '@/features/tours/price';
+import type { Tour, UnsettledRenewal } from '@/features/tours/types';
+import { groupBy } from '@/lib/group-by';
+import { type Money, sumByCurrency } from '@/lib/money';
+
+/** One term of one tour. It is backed by `renewal`, or by the tour's own status if that is null. */
+export type Charge = {
+  id: string;
+  tour: Tour;
+  renewal: UnsettledRenewal | null;
+  price: Money | null;
+};
+
+/** The stages of a charge. Each charge is in at most one, so no total counts it twice. */
+export type ChargeStage =
+  'toInvoice' | 'unbilledRenewals' | 'staleStatuses' | 'unpaidInvoices' | 'paidNotRenewed';
+
+export type Charges = Record<ChargeStage, Charge[]>;
+
+export type ClientGroup = {
+  clientId: string | null;
+  clientName: string | null;
+  charges: Charge[];
+  totals: Money[];
+};
+
+/** Sorts every open charge of `rankedTours` into its stage, keeping their order. */
+export function collectCharges(rankedTours: Pick<RankedTour, 'tour' | 'attention'>[]): Charges {
+  const charges: Charges = {
+    toInvoice: [],
+    unbilledRenewals: [],
+    staleStatuses: [],
+    unpaidInvoices: [],
+    paidNotRenewed: [],
+  };
+
+  for (const { tour, attention } of rankedTours) {
+    for (const renewal of tour.unsettledRenewals) {
+      const stage = renewal.invoiceStatus === 'invoiced' ? 'unpaidInvoices' : 'unbilledRenewals';
+      charges[stage].push({ id: renewal.id, tour, renewal, price: getRecordedPrice(renewal) });
+    }
+
+    const stage = getTourStage(tour, attention);
+    if (stage) {
+      charges[stage].push({ id: tour.id, tour, renewal: null, price: getRenewalPrice(tour) });
+    }
+  }
+  return charges;
+}
+
+function getTourStage(tour: Tour, attention: RankedTour['attention']): ChargeStage | null {
+  if (attention.isToInvoice) return 'toInvoice';
+  if (attention.isInvoiceStatusStale) return 'staleStatuses';
+  if (tour.invoiceStatus === 'paid') return attention.isDue ? 'paidNotRenewed' : null;
+  if (tour.invoiceStatus === 'invoiced' && !isStatusOfRenewal(tour)) return 'unpaidInvoices';
+  return null;
+}
+
+/** A status for the current term also advanced the latest unsettled renewal: it is one invoice. */
+function isStatusOfRenewal(tour: Tour): boolean {
+  return (
+    tour.invoiceTerm === 'current' &&
+    tour.unsettledRenewals.some((renewal) => renewal.invoiceStatus === 'invoiced')
+  );
+}
+
+export function sumCharges(charges: Charge[]): Money[] {
+  return sumByCurrency(charges.flatMap((charge) => charge.price ?? []));
+}
+
+/** Keeps the order of each client's first charge. Charges without a client come last. */
+export function groupByClient(charges: Charge[]): ClientGroup[] {
+  return [...groupBy(charges, (charge) => charge.tour.clientId)]
+    .map(([clientId, clientCharges]) => ({
+      clientId,
+      clientName: clientCharges[0]?.tour.clientName ?? null,
+      charges: clientCharges,
+      totals: sumCharges(clientCharges),
+    }))
+    .sort((a, b) => Number(a.clientId === null) - Number(b.clientId === null));
+}
