@@ -5,6 +5,11 @@ const APPLICATION_ID = 'app.panokeep';
 
 const { API_URL, PUBLIC_BASE_URL, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = process.env;
 
+// An EAS build without these would install and then fail to start.
+if (process.env.EAS_BUILD && !(API_URL && GOOGLE_WEB_CLIENT_ID && GOOGLE_IOS_CLIENT_ID)) {
+  throw new Error('Set API_URL, GOOGLE_WEB_CLIENT_ID and GOOGLE_IOS_CLIENT_ID for this build');
+}
+
 // Google's iOS redirect scheme is the client id with its dot-separated labels reversed.
 const googleSignInPlugins: ExpoConfig['plugins'] = GOOGLE_IOS_CLIENT_ID
   ? [

@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   'sonner-native',
   '@shopify/flash-list',
-  '@gorhom',
 ];
 
 function createProject(displayName, platform, testMatch) {

@@ -1,0 +1,31 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+
+import { ME_QUERY_KEY } from '@/api/account';
+import { useApi } from '@/api/use-api';
+
+import type { StudioFormValues } from './studio-form';
+
+/**
+ * Returns a function that renews the token, whose claims name the studio, and reloads the user.
+ * It also runs after a failure, since a request whose reply was lost may have succeeded.
+ */
+function useReloadAccount() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return () =>
+    Promise.allSettled([
+      api.refreshSession(),
+      queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY }),
+    ]);
+}
+
+export function useCreateStudio() {
+  const api = useApi();
+  return useMutation({
+    meta: { isErrorHandled: true },
+    mutationFn: (values: StudioFormValues) =>
+      api.post('/studios', { body: { ...values, timeZone: getCalendars()[0].timeZone ?? 'UTC' } }),
+    onSettled: useReloadAccount(),
+  });
+}

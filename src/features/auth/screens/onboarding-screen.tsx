@@ -1,0 +1,5 @@
+import { StudioSetupScreen } from './studio-setup-screen';
+
+export function OnboardingScreen() {
+  return <StudioSetupScreen />;
+}
