@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 
+import { getToday, toCalendarDate, toLocalDate } from '@/lib/dates';
 import { colors } from '@/theme/tokens';
 
 import { Button } from './button';
@@ -18,22 +18,13 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
-// Both conversions use the device's time zone; `new Date(text)` and `toISOString` would use UTC.
-function parseCalendarDate(value: string | null): Date {
-  return dayjs(value ?? undefined).toDate();
-}
-
-function formatCalendarDate(date: Date): string {
-  return dayjs(date).format('YYYY-MM-DD');
-}
-
 function AndroidDatePicker({ isOpen, value, onChange, onClose }: DatePickerProps) {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: parseCalendarDate(value),
+      value: toLocalDate(value ?? getToday()),
       neutralButton: value === null ? undefined : { label: 'Clear' },
-      onValueChange: (_event, date) => onChange(formatCalendarDate(date)),
+      onValueChange: (_event, date) => onChange(toCalendarDate(date)),
       onNeutralButtonPress: () => onChange(null),
       onDismiss: onClose,
     });
@@ -47,7 +38,7 @@ function AndroidDatePicker({ isOpen, value, onChange, onClose }: DatePickerProps
 }
 
 function IosCalendar({ value, onChange }: Pick<DatePickerProps, 'value' | 'onChange'>) {
-  const [draftDate, setDraftDate] = useState(() => parseCalendarDate(value));
+  const [draftDate, setDraftDate] = useState(() => toLocalDate(value ?? getToday()));
   return (
     <>
       <View className="items-center">
@@ -73,7 +64,7 @@ function IosCalendar({ value, onChange }: Pick<DatePickerProps, 'value' | 'onCha
         <Button
           label="Done"
           className="flex-1"
-          onPress={() => onChange(formatCalendarDate(draftDate))}
+          onPress={() => onChange(toCalendarDate(draftDate))}
         />
       </View>
     </>

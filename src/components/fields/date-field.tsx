@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
 
+import { formatDate } from '@/lib/dates';
 import { useServices } from '@/services/services';
 
 import type { FieldProps } from './field-cell';
@@ -22,7 +22,7 @@ export function DateField({ value, onChange, placeholder = 'No date', ...props }
       <PressableField
         {...props}
         icon="calendar-outline"
-        value={value ? dayjs(value).format('MMM D, YYYY') : null}
+        value={value ? formatDate(value) : null}
         placeholder={placeholder}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -55,12 +55,12 @@ export function SelectField<Value extends string>({
           disabled={props.disabled}
           style={PICKER_STYLE}
           fixAndroidTouchableBug
-          pickerProps={{ accessibilityLabel: props.label, testID: `${props.label} picker` }}
+          pickerProps={{ accessibilityLabel: props.label }}
           touchableWrapperProps={{
             role: 'button',
             'aria-label': props.label,
             'aria-valuetext': valueLabel ?? placeholder,
-            testID: `${props.label} picker button`,
+            testID: `${props.label} picker`,
             style: FILL,
           }}
         >

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useIsOffline } from '@/api/connectivity';
+import { Button, showToast } from '@/components';
+import { useTours, useUpdateTour } from '@/features/tours/queries';
+import type { Tour } from '@/features/tours/types';
+import { useAttentionContext } from '@/features/tours/use-attention-context';
+import { formatCount, pluralize } from '@/lib/pluralize';
+
+import { getTourChanges, getTourValues } from '../form-values';
+import { getNextUndatedTours } from '../undated-tours';
+import { useTourForm } from '../use-tour-form';
+import { TourFormLayout } from './tour-form-layout';
+
+interface EditTourFormProps {
+  tour: Tour;
+  onEditTour: (tourId: string) => void;
+}
+
+function describeUndatedTours(tourCount: number): string {
+  return `${formatCount(tourCount, 'other tour')} ${pluralize(tourCount, 'needs', 'need')} a term date`;
+}
+
+export function EditTourForm({ tour, onEditTour }: EditTourFormProps) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const context = useAttentionContext();
+  const { data: tours } = useTours();
+  const updateTour = useUpdateTour({ isErrorHandled: true });
+  const undatedTours = useMemo(
+    () => getNextUndatedTours(tours ?? [], tour.id, context),
+    [tours, tour.id, context],
+  );
+  const [nextTour] = undatedTours;
+
+  const initialValues = getTourValues(tour);
+  const tourForm = useTourForm({
+    initialValues,
+    editedTour: tour,
+    saveTour: (values, thumbnailId) =>
+      updateTour.mutateAsync({
+        tourId: tour.id,
+        changes: { ...getTourChanges(initialValues, values), thumbnailId },
+      }),
+  });
+
+  function closeForm() {
+    showToast('Changes saved');
+    tourForm.guard.allowLeave();
+    navigation.goBack();
+  }
+
+  const isSaveDisabled = isOffline || tour.isReadOnly;
+
+  return (
+    <TourFormLayout
+      title="Edit tour"
+      subtitle={nextTour && describeUndatedTours(undatedTours.length)}
+      tourForm={tourForm}
+      editedTour={tour}
+      footer={
+        <>
+          {nextTour && (
+            <Button
+              label="Save and next"
+              variant="secondary"
+              className="flex-1"
+              disabled={isSaveDisabled || tourForm.isSubmitting}
+              onPress={() => tourForm.submitForm(() => onEditTour(nextTour.id))}
+            />
+          )}
+          <Button
+            label="Save tour"
+            className="flex-1"
+            disabled={isSaveDisabled}
+            isLoading={tourForm.isSubmitting}
+            onPress={() => tourForm.submitForm(closeForm)}
+          />
+        </>
+      }
+    />
+  );
+}
