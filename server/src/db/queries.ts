@@ -1,0 +1,65 @@
+import { DrizzleQueryError, sql, type Column, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Database } from './client.ts';
+
+/** For a statement that always yields a row, such as an insert with `returning`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected one row, but the query returned none');
+  return row;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.code === '23505'
+  );
+}
+
+/** Like `inArray`, with one parameter for any number of values. */
+export function isAnyOf(column: Column, values: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+// The batch writes send all rows as one JSON parameter. Every row must have the first row's keys.
+function createRecordSet(table: PgTable, rows: object[]) {
+  const keys = Object.keys(rows[0] ?? {});
+  const columnNames = keys.map(toSnakeCase);
+  const records = rows.map((row) =>
+    Object.fromEntries(keys.map((key, index) => [columnNames[index], Reflect.get(row, key)])),
+  );
+  return {
+    columns: sql.join(columnNames.map(sql.identifier), sql`, `),
+    sourceColumns: sql.join(
+      columnNames.map((name) => sql`source.${sql.identifier(name)}`),
+      sql`, `,
+    ),
+    source: sql`json_populate_recordset(null::${table}, ${JSON.stringify(records)}) as source`,
+  };
+}
+
+export async function insertRows<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { columns, source } = createRecordSet(table, rows);
+  await db.execute(sql`insert into ${table} (${columns}) select ${columns} from ${source}`);
+}
+
+/** Writes different values to many rows, matched by `id`, in one statement. */
+export async function updateRows<Table extends PgTable & { id: Column }>(
+  db: Database,
+  table: Table,
+  rows: (Partial<Table['$inferSelect']> & { id: string })[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { columns, sourceColumns, source } = createRecordSet(table, rows);
+  await db.execute(
+    sql`update ${table} set (${columns}) = row(${sourceColumns}) from ${source} where ${table.id} = source.id`,
+  );
+}

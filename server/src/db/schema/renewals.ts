@@ -1,0 +1,29 @@
+import { bigint, date, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../columns.ts';
+import { invoiceStatusEnum, invoiceTermEnum, tours } from './tours.ts';
+import { users } from './users.ts';
+
+export const renewals = pgTable(
+  'renewals',
+  {
+    id: idColumn(),
+    sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+    tourId: uuid()
+      .notNull()
+      .references(() => tours.id, { onDelete: 'cascade' }),
+    previousEnd: date().notNull(),
+    newEnd: date().notNull(),
+    price: numeric(),
+    currency: text().notNull(),
+    invoiceStatus: invoiceStatusEnum().notNull(),
+    /** The tour's values before this renewal, which undo restores. */
+    previousInvoiceStatus: invoiceStatusEnum().notNull(),
+    previousInvoiceTerm: invoiceTermEnum().notNull(),
+    previousTermEndSetOn: date(),
+    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.tourId, table.sequenceNumber), index().on(table.createdBy)],
+);
+
+export type RenewalRow = typeof renewals.$inferSelect;

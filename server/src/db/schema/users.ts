@@ -1,0 +1,23 @@
+import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../columns.ts';
+import { studios } from './studios.ts';
+
+export const roleEnum = pgEnum('role', ['owner', 'member']);
+
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    googleSubject: text().notNull().unique('users_google_subject_unique'),
+    /** Lower case. */
+    email: text().notNull(),
+    displayName: text().notNull(),
+    /** studioId and role are null until the user creates or joins a studio. */
+    studioId: uuid().references(() => studios.id, { onDelete: 'cascade' }),
+    role: roleEnum(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.studioId), index().on(table.email)],
+);
+
+export type UserRow = typeof users.$inferSelect;

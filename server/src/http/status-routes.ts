@@ -1,0 +1,30 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { ApiError } from './errors.ts';
+import { defineRoute } from './route.ts';
+
+const statusSchema = z.object({ status: z.literal('ok') });
+
+export const statusRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/health',
+    summary: 'Liveness: the process answers',
+    access: 'public',
+    response: statusSchema,
+    handle: () => ({ status: 'ok' as const }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/ready',
+    summary: 'Readiness: the database answers; 503 when it does not',
+    access: 'public',
+    response: statusSchema,
+    async handle({ dependencies }) {
+      await dependencies.db.execute(sql`select 1`).catch(() => {
+        throw new ApiError(503, 'database_unavailable', 'The database cannot be reached.');
+      });
+      return { status: 'ok' as const };
+    },
+  }),
+];

@@ -1,0 +1,3 @@
+import type { Task } from '../../jobs/task.ts';
+
+export const alertTasks: Task[] = [];

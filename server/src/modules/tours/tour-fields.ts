@@ -1,0 +1,100 @@
+import { eq, max } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/queries.ts';
+import { tours, type TourRow } from '../../db/schema/tours.ts';
+import { createFieldError } from '../../http/errors.ts';
+import { DEFAULT_CURRENCY, parsePrice } from '../../lib/money.ts';
+import type { StudioContext } from '../studios/studio-context.ts';
+import type { TourChanges } from './schemas.ts';
+import { createTermEnd, getInvoiceTerm } from './terms.ts';
+
+/** The columns that adding, editing and bulk editing all write. */
+export type TourFields = Pick<
+  TourRow,
+  | 'clientId'
+  | 'termEndDate'
+  | 'termAnchorDay'
+  | 'termEndSetOn'
+  | 'termMonths'
+  | 'renewalPrice'
+  | 'currency'
+  | 'invoiceStatus'
+  | 'invoiceTerm'
+  | 'inGallery'
+  | 'galleryOrder'
+  | 'isArchived'
+>;
+
+export const EMPTY_TOUR_FIELDS: TourFields = {
+  clientId: null,
+  termEndDate: null,
+  termAnchorDay: null,
+  termEndSetOn: null,
+  termMonths: null,
+  renewalPrice: null,
+  currency: DEFAULT_CURRENCY,
+  invoiceStatus: 'none',
+  invoiceTerm: 'next',
+  inGallery: false,
+  galleryOrder: 0,
+  isArchived: false,
+};
+
+export async function getNextGalleryOrder({ db, studio }: StudioContext): Promise<number> {
+  const { lastOrder } = await db
+    .select({ lastOrder: max(tours.galleryOrder) })
+    .from(tours)
+    .where(eq(tours.studioId, studio.id))
+    .then(getOnlyRow);
+  return (lastOrder ?? 0) + 1;
+}
+
+function resolvePrice(tour: TourFields, changes: TourChanges) {
+  // Without its zero fraction, a stored 120.00 or 120.000 is valid in every currency.
+  const storedPrice = tour.renewalPrice?.replace(/\.0+$/, '') ?? null;
+  const { renewalPrice = storedPrice, currency = tour.currency } = changes;
+  if (renewalPrice === null) return { renewalPrice, currency };
+  const result = parsePrice(renewalPrice, currency);
+  if (!result.isValid) throw createFieldError('renewalPrice', result.message);
+  return { renewalPrice: result.price, currency };
+}
+
+/** galleryOrder is the position that the tour takes if this change adds it to the gallery. */
+export function applyTourChanges(
+  { studio }: StudioContext,
+  tour: TourFields,
+  changes: TourChanges,
+  galleryOrder: number,
+): TourFields {
+  const {
+    clientId = tour.clientId,
+    termEndDate = tour.termEndDate,
+    termMonths = tour.termMonths,
+    invoiceStatus = tour.invoiceStatus,
+    inGallery = tour.inGallery,
+    isArchived = tour.isArchived,
+  } = changes;
+  const isTermEndChanged = termEndDate !== tour.termEndDate;
+  const { termAnchorDay, termEndSetOn } = isTermEndChanged
+    ? createTermEnd(studio, termEndDate)
+    : tour;
+  // Moving the end date out of the renewal window uses up a bill for the next term. If the bill
+  // stayed 'next', it would pass as the following renewal's too.
+  const isInvoiceTermOutdated =
+    changes.invoiceStatus !== undefined || (isTermEndChanged && tour.invoiceTerm === 'next');
+
+  return {
+    clientId,
+    termEndDate,
+    termAnchorDay,
+    termEndSetOn,
+    termMonths,
+    ...resolvePrice(tour, changes),
+    invoiceStatus,
+    invoiceTerm: isInvoiceTermOutdated
+      ? getInvoiceTerm(studio, { termEndDate, invoiceStatus })
+      : tour.invoiceTerm,
+    inGallery,
+    galleryOrder: inGallery && !tour.inGallery ? galleryOrder : tour.galleryOrder,
+    isArchived,
+  };
+}
