@@ -1,5 +1,5 @@
 import type { Fetcher, PageResponse, PageResult } from '../src/outbound/fetcher.ts';
-import { ILLUSTRATION_NAMES, renderIllustration } from './illustrations.ts';
+import { ILLUSTRATION_NAMES, renderIllustration, selectIllustration } from './illustrations.ts';
 
 export const URL_BEHAVIORS = [
   'live',
@@ -22,6 +22,7 @@ const IMAGE_ORIGIN = 'https://images.example';
 const BEHAVIORS_BY_HOSTNAME = new Map<string, UrlBehavior>([
   ['offline.example', 'not_found'],
   ['challenge.example', 'challenge'],
+  ['removed.example', 'soft_404'],
 ]);
 
 /**
@@ -59,7 +60,7 @@ export function createFakeFetcher(fallback?: Fetcher): FakeFetcher {
   };
 }
 
-function createPageResult(url: string, behavior: UrlBehavior): PageResult {
+export function createPageResult(url: string, behavior: UrlBehavior): PageResult {
   const response: PageResponse = {
     kind: 'response',
     status: 200,
@@ -70,7 +71,10 @@ function createPageResult(url: string, behavior: UrlBehavior): PageResult {
   };
   switch (behavior) {
     case 'live':
-      return { ...response, metadata: { title: getPageTitle(url), imageUrl: pickImageUrl(url) } };
+      return {
+        ...response,
+        metadata: { title: getPageTitle(url), imageUrl: getImageUrl(selectIllustration(url)) },
+      };
     case 'not_found':
       return { ...response, status: 404 };
     case 'server_error':
@@ -93,13 +97,6 @@ function getPageTitle(url: string): string {
   const lastSegment = new URL(url).pathname.split('/').filter(Boolean).at(-1) ?? 'sample tour';
   const words = lastSegment.replace(/[-_]+/g, ' ');
   return words.charAt(0).toUpperCase() + words.slice(1);
-}
-
-function pickImageUrl(url: string): string {
-  const name =
-    ILLUSTRATION_NAMES.find((candidate) => url.includes(candidate)) ??
-    ILLUSTRATION_NAMES[url.length % ILLUSTRATION_NAMES.length];
-  return getImageUrl(name ?? 'loft');
 }
 
 function getImageUrl(illustrationName: string): string {

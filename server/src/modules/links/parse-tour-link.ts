@@ -27,8 +27,7 @@ export interface TourLink {
 }
 
 export type ParsedTourLink =
-  | { isValid: true; link: TourLink }
-  | { isValid: false; message: string };
+  { isValid: true; link: TourLink } | { isValid: false; message: string };
 
 /** Parses a link, an embed snippet or a sentence with one link in it. Makes no request. */
 export function parseTourLink(text: string): ParsedTourLink {
@@ -50,7 +49,9 @@ export function getHostName(url: string, host: TourHost): string {
 
   const { hostname } = new URL(url);
   const detectedPlatform = findPlatform(hostname);
-  return detectedPlatform?.host === 'other' ? detectedPlatform.name : hostname.replace(/^www\./, '');
+  return detectedPlatform?.host === 'other'
+    ? detectedPlatform.name
+    : hostname.replace(/^www\./, '');
 }
 
 /** Tells a known platform's tour from its other pages. `url` comes from `parseTourLink`. */

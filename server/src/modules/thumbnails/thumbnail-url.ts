@@ -1,0 +1,3 @@
+export function getThumbnailUrl(publicBaseUrl: string, thumbnailId: string): string {
+  return `${publicBaseUrl}/thumbnails/${thumbnailId}`;
+}
