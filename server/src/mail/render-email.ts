@@ -1,0 +1,56 @@
+import { fileURLToPath } from 'node:url';
+import { Eta } from 'eta';
+import type { MailMessage } from './mailer.ts';
+
+export interface EmailLink {
+  label: string;
+  url: string;
+}
+
+export interface EmailItem {
+  badge: { label: string; tone: 'danger' | 'warning' };
+  title: string;
+  description: string;
+  link: EmailLink;
+}
+
+/** Every field is plain text. The layout escapes it. */
+export interface EmailContent {
+  subject: string;
+  heading: string;
+  paragraphs: string[];
+  items?: EmailItem[];
+  /** A paragraph below the items. */
+  note?: string;
+  button?: EmailLink;
+  /** Why the reader receives this message. */
+  footer: string;
+}
+
+// The path is the same from src/mail and from dist/mail.
+const eta = new Eta({
+  views: fileURLToPath(new URL('../../templates', import.meta.url)),
+  cache: true,
+});
+
+function formatLink({ label, url }: EmailLink): string {
+  return `${label}: ${url}`;
+}
+
+function renderText({ heading, paragraphs, items = [], note, button, footer }: EmailContent) {
+  const itemBlocks = items.map(({ badge, title, description, link }) =>
+    [`${title} (${badge.label})`, description, formatLink(link)].join('\n'),
+  );
+  return [heading, ...paragraphs, ...itemBlocks, note, button && formatLink(button), footer]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+export function renderEmail(to: string, content: EmailContent): MailMessage {
+  return {
+    to,
+    subject: content.subject,
+    text: renderText(content),
+    html: eta.render('email', content),
+  };
+}
