@@ -1,3 +1,5 @@
+CREATE TYPE "public"."alert_channel" AS ENUM('push', 'email');--> statement-breakpoint
+CREATE TYPE "public"."alert_kind" AS ENUM('expiry', 'offline');--> statement-breakpoint
 CREATE TYPE "public"."check_result" AS ENUM('ok', 'failed', 'inconclusive');--> statement-breakpoint
 CREATE TYPE "public"."health" AS ENUM('unknown', 'online', 'offline');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro', 'studio');--> statement-breakpoint
@@ -6,6 +8,61 @@ CREATE TYPE "public"."invoice_status" AS ENUM('none', 'to_invoice', 'invoiced', 
 CREATE TYPE "public"."invoice_term" AS ENUM('current', 'next');--> statement-breakpoint
 CREATE TYPE "public"."tour_source" AS ENUM('app', 'extension');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'member');--> statement-breakpoint
+CREATE TABLE "alert_recipients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"channel" "alert_channel" NOT NULL,
+	"push_token" text,
+	"session_id" uuid,
+	"is_enabled" boolean DEFAULT true NOT NULL,
+	"lease_expires_at" timestamp (3) with time zone,
+	"offline_hold_until" timestamp (3) with time zone,
+	CONSTRAINT "alert_recipients_push_token_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "alerts_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"tour_id" uuid NOT NULL,
+	"kind" "alert_kind" NOT NULL,
+	"term_end_date" date,
+	"lead_days" integer,
+	"days_left" integer,
+	"offline_since" timestamp (3) with time zone,
+	"http_status" integer,
+	"error" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_deliveries" (
+	"recipient_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	CONSTRAINT "pending_deliveries_recipient_id_alert_id_pk" PRIMARY KEY("recipient_id","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"tour_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unread_alerts" (
+	"user_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	CONSTRAINT "unread_alerts_user_id_alert_id_pk" PRIMARY KEY("user_id","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "clients" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"studio_id" uuid NOT NULL,
@@ -148,6 +205,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_google_subject_unique" UNIQUE("google_subject")
 );
 --> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_recipient_id_alert_recipients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."alert_recipients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_recipient_id_alert_recipients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."alert_recipients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_alerts" ADD CONSTRAINT "unread_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_alerts" ADD CONSTRAINT "unread_alerts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_checks" ADD CONSTRAINT "health_checks_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paired_browsers" ADD CONSTRAINT "paired_browsers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -163,6 +232,17 @@ ALTER TABLE "tours" ADD CONSTRAINT "tours_studio_id_studios_id_fk" FOREIGN KEY (
 ALTER TABLE "tours" ADD CONSTRAINT "tours_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tours" ADD CONSTRAINT "tours_thumbnail_id_thumbnails_id_fk" FOREIGN KEY ("thumbnail_id") REFERENCES "public"."thumbnails"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "alert_recipients_email_unique" ON "alert_recipients" USING btree ("user_id") WHERE channel = 'email';--> statement-breakpoint
+CREATE INDEX "alert_recipients_user_id_index" ON "alert_recipients" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_recipients_session_id_index" ON "alert_recipients" USING btree ("session_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_tour_id_term_end_date_lead_days_index" ON "alerts" USING btree ("tour_id","term_end_date","lead_days");--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_tour_id_offline_since_index" ON "alerts" USING btree ("tour_id","offline_since");--> statement-breakpoint
+CREATE INDEX "alerts_studio_id_sequence_number_index" ON "alerts" USING btree ("studio_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "pending_deliveries_alert_id_index" ON "pending_deliveries" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "push_messages_recipient_id_index" ON "push_messages" USING btree ("recipient_id");--> statement-breakpoint
+CREATE INDEX "push_messages_tour_id_index" ON "push_messages" USING btree ("tour_id");--> statement-breakpoint
+CREATE INDEX "unread_alerts_alert_id_index" ON "unread_alerts" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "calendar_feeds_studio_id_index" ON "calendar_feeds" USING btree ("studio_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_studio_id_name_key_index" ON "clients" USING btree ("studio_id","name_key");--> statement-breakpoint
 CREATE INDEX "health_checks_tour_id_id_index" ON "health_checks" USING btree ("tour_id","id");--> statement-breakpoint
 CREATE INDEX "paired_browsers_studio_id_index" ON "paired_browsers" USING btree ("studio_id");--> statement-breakpoint
