@@ -1,6 +1,7 @@
 CREATE TYPE "public"."alert_channel" AS ENUM('push', 'email');--> statement-breakpoint
 CREATE TYPE "public"."alert_kind" AS ENUM('expiry', 'offline');--> statement-breakpoint
 CREATE TYPE "public"."check_result" AS ENUM('ok', 'failed', 'inconclusive');--> statement-breakpoint
+CREATE TYPE "public"."invite_status" AS ENUM('pending', 'accepted', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."health" AS ENUM('unknown', 'online', 'offline');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro', 'studio');--> statement-breakpoint
 CREATE TYPE "public"."host" AS ENUM('matterport', 'realsee', 'iguide', 'cloudpano', 'other');--> statement-breakpoint
@@ -56,6 +57,12 @@ CREATE TABLE "unread_alerts" (
 	CONSTRAINT "unread_alerts_user_id_alert_id_pk" PRIMARY KEY("user_id","alert_id")
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"transaction_id" text PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"purchased_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "calendar_feeds" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"studio_id" uuid NOT NULL,
@@ -82,6 +89,15 @@ CREATE TABLE "health_checks" (
 	"result" "check_result" NOT NULL,
 	"http_status" integer,
 	"error" text
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"status" "invite_status" DEFAULT 'pending' NOT NULL,
+	"is_email_sent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "paired_browsers" (
@@ -215,10 +231,12 @@ ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_recipient_id_alert_rec
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unread_alerts" ADD CONSTRAINT "unread_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unread_alerts" ADD CONSTRAINT "unread_alerts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_checks" ADD CONSTRAINT "health_checks_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paired_browsers" ADD CONSTRAINT "paired_browsers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paired_browsers" ADD CONSTRAINT "paired_browsers_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -242,9 +260,12 @@ CREATE INDEX "pending_deliveries_alert_id_index" ON "pending_deliveries" USING b
 CREATE INDEX "push_messages_recipient_id_index" ON "push_messages" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "push_messages_tour_id_index" ON "push_messages" USING btree ("tour_id");--> statement-breakpoint
 CREATE INDEX "unread_alerts_alert_id_index" ON "unread_alerts" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "purchases_studio_id_index" ON "purchases" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "calendar_feeds_studio_id_index" ON "calendar_feeds" USING btree ("studio_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_studio_id_name_key_index" ON "clients" USING btree ("studio_id","name_key");--> statement-breakpoint
 CREATE INDEX "health_checks_tour_id_id_index" ON "health_checks" USING btree ("tour_id","id");--> statement-breakpoint
+CREATE INDEX "invites_studio_id_index" ON "invites" USING btree ("studio_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_email_studio_id_index" ON "invites" USING btree ("email","studio_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "paired_browsers_studio_id_index" ON "paired_browsers" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "paired_browsers_user_id_index" ON "paired_browsers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "renewals_tour_id_sequence_number_index" ON "renewals" USING btree ("tour_id","sequence_number");--> statement-breakpoint
