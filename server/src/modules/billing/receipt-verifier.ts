@@ -3,6 +3,8 @@ import type { Plan } from '../plans/plans.ts';
 export interface VerifiedReceipt {
   transactionId: string;
   plan: Plan;
+  /** A restored receipt keeps the time of the original purchase. */
+  purchasedAt: Date;
   expiresAt: Date;
 }
 
