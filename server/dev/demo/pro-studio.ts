@@ -55,7 +55,12 @@ export const PRO_STUDIO: DemoStudio = {
         { title: 'The Aspen show home', daysLeft: 78, termMonths: 6, renewalPrice: '95.00' },
         { title: '5 Larkspur Way', daysLeft: 150 },
         { title: 'Bayfield villa', daysLeft: 205, ...PAID },
-        { title: 'The Cedar show home', daysLeft: 288, isSoft404: true },
+        {
+          title: 'The Cedar show home',
+          daysLeft: 288,
+          isSoft404: true,
+          url: 'https://removed.example/cedar-show-home',
+        },
       ],
     ),
     ...createClientTours(
@@ -133,6 +138,7 @@ export const PRO_STUDIO: DemoStudio = {
         { title: 'Old Mill cabin', daysLeft: 326, ...PAID },
       ],
     ),
+    { title: 'Kiln Yard office', source: 'extension', host: 'cloudpano' },
     { title: 'Lumen studio office', host: 'other', daysLeft: 214, termMonths: 12 },
     { title: '220 Birch Avenue', source: 'extension' },
     { title: '9 Quarry Lane', source: 'extension' },

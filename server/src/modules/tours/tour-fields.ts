@@ -49,8 +49,8 @@ export async function getNextGalleryOrder({ db, studio }: StudioContext): Promis
 }
 
 function resolvePrice(tour: TourFields, changes: TourChanges) {
-  // Without its zero fraction, a stored 120.00 or 120.000 is valid in every currency.
-  const storedPrice = tour.renewalPrice?.replace(/\.0+$/, '') ?? null;
+  // Without trailing zeros in its fraction, a stored 120.00 is valid in JPY too.
+  const storedPrice = tour.renewalPrice?.replace(/(\.\d*?)0+$/, '$1') ?? null;
   const { renewalPrice = storedPrice, currency = tour.currency } = changes;
   if (renewalPrice === null) return { renewalPrice, currency };
   const result = parsePrice(renewalPrice, currency);
