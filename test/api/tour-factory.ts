@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import dayjs from 'dayjs';
+
 import type { Tour, UnsettledRenewal } from '@/features/tours/types';
+import { type CalendarDate, toCalendarDate } from '@/lib/dates';
 
 /** Builds an online tour without a client, term or price. */
 export function buildTour(overrides: Partial<Tour> = {}): Tour {
@@ -15,6 +18,7 @@ export function buildTour(overrides: Partial<Tour> = {}): Tour {
     clientId: null,
     clientName: null,
     termEndDate: null,
+    termAnchorDay: null,
     termMonths: null,
     nextTermEndDate: null,
     renewalPrice: null,
@@ -50,4 +54,9 @@ export function buildUnsettledRenewal(overrides: Partial<UnsettledRenewal> = {})
     invoiceStatus: 'to_invoice',
     ...overrides,
   };
+}
+
+/** Returns the device's calendar date `dayCount` days from now. */
+export function getDateInDays(dayCount: number): CalendarDate {
+  return toCalendarDate(dayjs().add(dayCount, 'day').toDate());
 }

@@ -1,4 +1,4 @@
-import type { RankedTour } from '@/features/tours/attention';
+import type { Attention, RankedTour } from '@/features/tours/attention';
 import { getRecordedPrice, getRenewalPrice } from '@/features/tours/price';
 import type { Tour, UnsettledRenewal } from '@/features/tours/types';
 import { groupBy } from '@/lib/group-by';
@@ -8,6 +8,7 @@ import { type Money, sumByCurrency } from '@/lib/money';
 export type Charge = {
   id: string;
   tour: Tour;
+  attention: Attention;
   renewal: UnsettledRenewal | null;
   price: Money | null;
 };
@@ -38,18 +39,21 @@ export function collectCharges(rankedTours: Pick<RankedTour, 'tour' | 'attention
   for (const { tour, attention } of rankedTours) {
     for (const renewal of tour.unsettledRenewals) {
       const stage = renewal.invoiceStatus === 'invoiced' ? 'unpaidInvoices' : 'unbilledRenewals';
-      charges[stage].push({ id: renewal.id, tour, renewal, price: getRecordedPrice(renewal) });
+      // A renewal that was logged without a price takes the price that the tour has now.
+      const price = getRecordedPrice(renewal) ?? getRenewalPrice(tour);
+      charges[stage].push({ id: renewal.id, tour, attention, renewal, price });
     }
 
     const stage = getTourStage(tour, attention);
     if (stage) {
-      charges[stage].push({ id: tour.id, tour, renewal: null, price: getRenewalPrice(tour) });
+      const price = getRenewalPrice(tour);
+      charges[stage].push({ id: tour.id, tour, attention, renewal: null, price });
     }
   }
   return charges;
 }
 
-function getTourStage(tour: Tour, attention: RankedTour['attention']): ChargeStage | null {
+function getTourStage(tour: Tour, attention: Attention): ChargeStage | null {
   if (attention.isToInvoice) return 'toInvoice';
   if (attention.isInvoiceStatusStale) return 'staleStatuses';
   if (tour.invoiceStatus === 'paid') return attention.isDue ? 'paidNotRenewed' : null;
@@ -79,4 +83,11 @@ export function groupByClient(charges: Charge[]): ClientGroup[] {
       totals: sumCharges(clientCharges),
     }))
     .sort((a, b) => Number(a.clientId === null) - Number(b.clientId === null));
+}
+
+/** Returns the tours whose charge is for a term that is due and has not been renewed yet. */
+export function getToursToRenew(charges: Charge[]): Tour[] {
+  return charges
+    .filter(({ renewal, attention }) => renewal === null && attention.isDue)
+    .map((charge) => charge.tour);
 }

@@ -1,6 +1,5 @@
-import { getRenewalPrice } from '@/features/tours/price';
 import type { Tour } from '@/features/tours/types';
-import { addMonths, type CalendarDate, getMonthsBetween } from '@/lib/dates';
+import { addMonths, type CalendarDate, getDaysBetween, getMonthsBetween } from '@/lib/dates';
 import { groupBy } from '@/lib/group-by';
 import { type Money, sumAmounts } from '@/lib/money';
 
@@ -12,6 +11,8 @@ export type ForecastRenewal = {
   monthIndex: number;
   /** False for the second and later renewals of a tour. */
   isNextRenewal: boolean;
+  /** The days left in the tour's current term. */
+  daysLeft: number;
 };
 
 export type ForecastMonth = { date: CalendarDate; renewals: ForecastRenewal[]; total: Money };
@@ -44,12 +45,13 @@ function getForecastRenewals(tour: Tour, today: CalendarDate): ForecastRenewal[]
 
   // An expired tour is due now, once, however many terms it has missed.
   const nextMonthIndex = Math.max(endMonthIndex, 0);
-  const renewals = [{ tour, monthIndex: nextMonthIndex, isNextRenewal: true }];
+  const daysLeft = getDaysBetween(today, tour.termEndDate);
+  const renewals = [{ tour, daysLeft, monthIndex: nextMonthIndex, isNextRenewal: true }];
   if (tour.termMonths === null) return renewals;
 
   for (let monthIndex = nextMonthIndex + 1; monthIndex < FORECAST_MONTH_COUNT; monthIndex++) {
     if ((monthIndex - endMonthIndex) % tour.termMonths === 0) {
-      renewals.push({ tour, monthIndex, isNextRenewal: false });
+      renewals.push({ tour, daysLeft, monthIndex, isNextRenewal: false });
     }
   }
   return renewals;
@@ -62,7 +64,7 @@ function createForecast(
 ): Forecast {
   const renewalsByMonth = groupBy(renewals, (renewal) => renewal.monthIndex);
   const months = Array.from({ length: FORECAST_MONTH_COUNT }, (_, monthIndex) => {
-    const monthRenewals = renewalsByMonth.get(monthIndex) ?? [];
+    const monthRenewals = (renewalsByMonth.get(monthIndex) ?? []).sort(compareRenewals);
     return {
       date: addMonths(today, monthIndex),
       renewals: monthRenewals,
@@ -75,9 +77,14 @@ function createForecast(
     months,
     renewalCount: renewals.length,
     unpricedTourCount: renewals.filter(
-      ({ tour, isNextRenewal }) => isNextRenewal && getRenewalPrice(tour) === null,
+      ({ tour, isNextRenewal }) => isNextRenewal && tour.renewalPrice === null,
     ).length,
   };
+}
+
+/** Next renewals come first, by end date, and later terms follow. */
+function compareRenewals(a: ForecastRenewal, b: ForecastRenewal): number {
+  return Number(b.isNextRenewal) - Number(a.isNextRenewal) || a.daysLeft - b.daysLeft;
 }
 
 function sumRenewals(renewals: ForecastRenewal[], currency: string): Money {

@@ -1,0 +1,27 @@
+import { openURL } from 'expo-linking';
+
+import { useStudio } from '@/api/account';
+import { useClient } from '@/features/clients/queries';
+import { getToday } from '@/lib/dates';
+import { useServices } from '@/services/services';
+
+import type { ClientGroup } from './charges';
+import { createMailtoUrl, createRenewalNotice } from './renewal-notice';
+
+/** Returns a function that hands the renewal notice of `group` to the user's own apps. */
+export function useEmailClient({
+  clientId,
+  clientName,
+  charges,
+}: ClientGroup): () => Promise<void> {
+  const { shareText } = useServices();
+  const studioName = useStudio().data.name;
+  const address = useClient(clientId).data?.email;
+
+  return async () => {
+    const notice = createRenewalNotice({ charges, clientName, studioName, today: getToday() });
+    const shareNotice = () => shareText({ title: notice.subject, message: notice.body });
+    // openURL rejects when the phone has no mail app.
+    await (address ? openURL(createMailtoUrl(address, notice)).catch(shareNotice) : shareNotice());
+  };
+}
