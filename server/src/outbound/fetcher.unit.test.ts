@@ -265,10 +265,22 @@ describe('connections', () => {
     expect(result.errorCode).toBe('certificate_incomplete');
   });
 
-  it('reports a connection that the server closes', async () => {
+  it('reports a server that closes every connection', async () => {
     const result = await fetchPageFrom((request) => request.socket.destroy());
 
     expect(result.errorCode).toBe('connection_failed');
+  });
+
+  it('repeats a request once when the server closes its connection', async () => {
+    let requestCount = 0;
+
+    const result = await fetchPageFrom((request, response) => {
+      requestCount += 1;
+      if (requestCount === 1) request.socket.destroy();
+      else response.end(PAGE);
+    });
+
+    expect(result.status).toBe(200);
   });
 
   it('does not blame the host for a request that close() ends', async () => {

@@ -1,12 +1,13 @@
 import { CookieJar } from 'tough-cookie';
 import type { Agent, Dispatcher } from 'undici';
-import { FetchError } from './fetch-error.ts';
+import { FetchError, getSystemErrorCode } from './fetch-error.ts';
 import type { WaitForHost } from './host-rate-limiter.ts';
 import { getHeader, isChallenge } from './read-response.ts';
 
 const MAX_REDIRECT_COUNT = 10;
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 const REDIRECT_BODY_TIMEOUT_MS = 500;
+const CLOSED_SOCKET_CODES = new Set(['UND_ERR_SOCKET', 'ECONNRESET', 'EPIPE']);
 const USER_AGENT = 'Panokeep/1.0 (link monitor for virtual tours)';
 
 export interface Transport {
@@ -66,16 +67,23 @@ function sendRequest(
   headers: Record<string, string | undefined>,
   signal: AbortSignal,
 ): Promise<Dispatcher.ResponseData> {
+  const sendOnce = () =>
+    agent.request({
+      origin: url.origin,
+      path: url.pathname + url.search,
+      method: 'GET',
+      headers: { ...headers, 'accept-encoding': 'gzip', 'user-agent': USER_AGENT },
+      signal,
+    });
+
   return new Promise((resolve, reject) => {
     // undici does not reject on `signal` until the socket has connected.
     signal.addEventListener('abort', () => reject(new FetchError('timeout')));
-    agent
-      .request({
-        origin: url.origin,
-        path: url.pathname + url.search,
-        method: 'GET',
-        headers: { ...headers, 'accept-encoding': 'gzip', 'user-agent': USER_AGENT },
-        signal,
+    sendOnce()
+      .catch((error: unknown) => {
+        // A host may close an idle connection just as it is reused, which is not the tour's fault.
+        if (CLOSED_SOCKET_CODES.has(getSystemErrorCode(error))) return sendOnce();
+        throw error;
       })
       .then(resolve, reject);
   });

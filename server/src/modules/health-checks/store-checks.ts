@@ -3,6 +3,7 @@ import type { Database } from '../../db/client.ts';
 import { insertRows, isAnyOf, updateRows } from '../../db/queries.ts';
 import { healthChecks } from '../../db/schema/health-checks.ts';
 import { tours } from '../../db/schema/tours.ts';
+import { createOfflineAlerts } from '../alerts/offline-alerts.ts';
 import { classifyPage } from './classify-page.ts';
 import { getNextHealthState, type CompletedCheck } from './health-state.ts';
 
@@ -31,6 +32,14 @@ export function storeChecks(db: Database, checks: CompletedCheck[]): Promise<voi
     await appendHistory(
       tx,
       changes.map(({ check }) => check),
+    );
+    await createOfflineAlerts(
+      tx,
+      changes.flatMap(({ id, studioId, check, state, nextState: { offlineSince } }) => {
+        if (offlineSince === null || state.offlineSince !== null) return [];
+        const { httpStatus, error } = classifyPage(check.page);
+        return [{ tourId: id, studioId, offlineSince, httpStatus, error }];
+      }),
     );
   });
 }

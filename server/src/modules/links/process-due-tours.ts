@@ -11,7 +11,7 @@ const STORE_INTERVAL_MS = 500;
 const DRAIN_TIMEOUT_MS = 20_000;
 /** A host's batch covers this much of its rate limit, so "Check now" never queues for long. */
 const HOST_BATCH_SECONDS = 1.5;
-const MAX_HOST_BATCH_SIZE = 100;
+const MAX_HOST_BATCH_SHARE = 0.2;
 
 export const tourHost = sql<string>`split_part(${tours.url}, '/', 3)`;
 
@@ -44,8 +44,7 @@ export async function processDueTours<Result>(
 ): Promise<void> {
   const hostBatchSize = Math.min(
     Math.ceil(dependencies.fetcher.requestsPerSecondPerHost * HOST_BATCH_SECONDS),
-    Math.ceil(job.maxConcurrency / 5),
-    MAX_HOST_BATCH_SIZE,
+    Math.ceil(job.maxConcurrency * MAX_HOST_BATCH_SHARE),
   );
   const activeTours = new Map<ClaimedTour, Promise<unknown>>();
   const results: Result[] = [];
