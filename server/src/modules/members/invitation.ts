@@ -1,10 +1,12 @@
 import type { MailMessage } from '../../mail/mailer.ts';
+import { renderEmail } from '../../mail/render-email.ts';
+
+function describeJoining(studioName: string, email: string): string {
+  return `Open the Panokeep app on your phone, continue with Google as ${email}, and tap “Join ${studioName}”.`;
+}
 
 export function createInvitationText(studioName: string, email: string): string {
-  return (
-    `You are invited to join ${studioName} on Panokeep. Open the Panokeep app on your phone, ` +
-    `continue with Google as ${email}, and tap “Join ${studioName}”.`
-  );
+  return `You are invited to join ${studioName} on Panokeep. ${describeJoining(studioName, email)}`;
 }
 
 export function createInvitationEmail(
@@ -12,10 +14,13 @@ export function createInvitationEmail(
   ownerName: string,
   email: string,
 ): MailMessage {
-  return {
-    to: email,
+  return renderEmail(email, {
     subject: `${ownerName} invited you to ${studioName} on Panokeep`,
-    text: createInvitationText(studioName, email),
-    html: '',
-  };
+    heading: `Join ${studioName}`,
+    paragraphs: [
+      `${ownerName} invited you to the team on Panokeep, where ${studioName} keeps its virtual tours, clients and renewal dates.`,
+      describeJoining(studioName, email),
+    ],
+    footer: `You received this because ${ownerName} entered your address. If you did not expect it, ignore it: nothing happens unless you join.`,
+  });
 }

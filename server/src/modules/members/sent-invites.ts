@@ -3,6 +3,7 @@ import { getOnlyRow } from '../../db/queries.ts';
 import { invites, type InviteRow } from '../../db/schema/members.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, NotFoundError } from '../../http/errors.ts';
+import { getMailErrorFields } from '../../mail/mailer.ts';
 import type { Member, User } from '../auth/caller.ts';
 import { PlanLimitError } from '../plans/plans.ts';
 import {
@@ -78,9 +79,8 @@ async function sendInvitation(context: StudioContext, ownerName: string, invite:
   if (!mailer) return false;
   try {
     await mailer.send(createInvitationEmail(studio.name, ownerName, invite.email));
-  } catch {
-    // The error is not logged, because an SMTP error's message can quote the recipient's address.
-    logger.warn({ inviteId: invite.id }, 'Invitation e-mail was not sent');
+  } catch (error) {
+    logger.warn({ inviteId: invite.id, ...getMailErrorFields(error) }, 'Invitation e-mail failed');
     return false;
   }
   await db.update(invites).set({ isEmailSent: true }).where(eq(invites.id, invite.id));
