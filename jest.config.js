@@ -16,6 +16,7 @@ function createProject(displayName, platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch,
+    clearMocks: true,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mock-native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

@@ -19,3 +19,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `panokeep://${path.slice(1)}`,
+  openURL: jest.fn(async () => true),
+  canOpenURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => undefined),
+}));
+
+// @react-navigation/stack triggers a deprecation notice on import, in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => undefined }));

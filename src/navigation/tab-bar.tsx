@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '@/api/connectivity';
 import { Icon, Text, Touchable, type IconName } from '@/components';
@@ -71,7 +71,11 @@ function AddTourButton() {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
+  const style = StyleSheet.flatten(focusedOptions?.tabBarStyle);
+  if (style && 'display' in style && style.display === 'none') return null;
+
   const tabs = state.routes.map((route, index) => (
     <Tab
       key={route.key}
