@@ -1,15 +1,6 @@
-import { ConfirmSheet, Notice } from '@/components';
-import { getRecordedPrice } from '@/features/tours/price';
-import type { Tour, UnsettledRenewal } from '@/features/tours/types';
-import { formatTotals, sumByCurrency } from '@/lib/money';
-import { formatCount, pluralize } from '@/lib/pluralize';
-
-function describeUnsettledRenewals(renewals: UnsettledRenewal[]): string {
-  const prices = renewals.map(getRecordedPrice).filter((price) => price !== null);
-  const total = prices.length > 0 ? ` (${formatTotals(sumByCurrency(prices))})` : '';
-  const verb = pluralize(renewals.length, 'has', 'have');
-  return `${formatCount(renewals.length, 'renewal')}${total} ${verb} not been paid. Deleting the tour removes that record.`;
-}
+import { ConfirmSheet } from '@/components';
+import { UnsettledRenewalsWarning } from '@/features/tours/components/unsettled-renewals-warning';
+import type { Tour } from '@/features/tours/types';
 
 interface DeleteSheetProps {
   tour: Tour;
@@ -27,9 +18,7 @@ export function DeleteSheet({ tour, ...props }: DeleteSheetProps) {
       confirmLabel="Delete for good"
       isDestructive
     >
-      {tour.unsettledRenewals.length > 0 && (
-        <Notice message={describeUnsettledRenewals(tour.unsettledRenewals)} />
-      )}
+      <UnsettledRenewalsWarning tours={[tour]} />
     </ConfirmSheet>
   );
 }

@@ -65,7 +65,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
   ];
 
   function getMainAction(): Action {
-    if (tour.isArchived) return restoreAction;
+    if (tour.isArchived) return { ...restoreAction, label: 'Restore' };
     if (tour.termEndDate === null) {
       return { icon: 'calendar-outline', label: 'Set term date', onPress: actions.editTour };
     }
