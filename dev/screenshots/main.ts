@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [feature[/scenario]...] [--widths 320,390,430] [--output directory]
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import { chromium, type Browser } from 'playwright-core';
 import { z } from 'zod';
 
+import { findChromium } from '../find-chromium';
 import { startTemporaryServer } from '../temporary-server';
 import { isResponding, waitUntilResponding } from '../wait-until-responding';
 import { saveContactSheets, type Screenshot } from './contact-sheet';
@@ -36,8 +37,7 @@ function isSelected(feature: string, scenario?: string): boolean {
 
 function launchChromium(): Promise<Browser> {
   return chromium.launch({
-    executablePath:
-      process.env.CHROMIUM_PATH || execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    executablePath: findChromium(),
     args: ['--disable-background-networking', '--disable-component-update'],
   });
 }

@@ -138,6 +138,7 @@ export function createApiClient({ baseUrl, adapter }: { baseUrl: string; adapter
     put: createMethod('put'),
     patch: createMethod('patch'),
     delete: createMethod('delete'),
+    baseUrl,
     sessionStore,
     refreshSession,
   };

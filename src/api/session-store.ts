@@ -10,6 +10,8 @@ const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
   userId: z.string(),
+  /** As of the last refresh; `null` without a studio. `GET /me` has the current value. */
+  role: z.string().nullable(),
   /** Epoch milliseconds on the device's clock. */
   accessTokenExpiresAt: z.number(),
 });
@@ -18,11 +20,13 @@ export type Session = z.infer<typeof sessionSchema>;
 export type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
+type AccessTokenClaims = { sub: string; role: string | null; iat: number; exp: number };
+
 function createSession({ accessToken, refreshToken }: Tokens): Session {
-  const { sub, iat, exp } = jwtDecode<{ sub: string; iat: number; exp: number }>(accessToken);
+  const { sub, role, iat, exp } = jwtDecode<AccessTokenClaims>(accessToken);
   // The token's lifetime is used instead of `exp` itself, so a wrong device clock has no effect.
   const accessTokenExpiresAt = Date.now() + (exp - iat) * 1000;
-  return { accessToken, refreshToken, userId: sub, accessTokenExpiresAt };
+  return { accessToken, refreshToken, userId: sub, role, accessTokenExpiresAt };
 }
 
 async function readSession(): Promise<Session | null> {

@@ -49,7 +49,7 @@ export function buildTokens({
   userId = USER_ID,
   lifetimeSeconds = ACCESS_TOKEN_LIFETIME_SECONDS,
 } = {}): Tokens {
-  const claims = { sub: userId, iat: 0, exp: lifetimeSeconds, jti: randomUUID() };
+  const claims = { sub: userId, role: null, iat: 0, exp: lifetimeSeconds, jti: randomUUID() };
   const payload = Buffer.from(JSON.stringify(claims)).toString('base64url');
   return { accessToken: `header.${payload}.signature`, refreshToken: randomUUID() };
 }

@@ -21,7 +21,8 @@ export function AccountGate({ children }: { children: ReactNode }) {
     ...getMeQueryOptions(api),
     refetchInterval: isOffline && RECONNECT_INTERVAL_MS,
   });
-  const hasStudio = Boolean(meQuery.data?.studioId);
+  // Until /me answers, the token's role says whether to load the studio alongside it.
+  const hasStudio = Boolean((meQuery.data ?? api.sessionStore.getSnapshot())?.role);
   const studioQuery = useQuery({ ...getStudioQueryOptions(api), enabled: hasStudio });
 
   if (meQuery.data && !hasStudio) return <OnboardingScreen />;

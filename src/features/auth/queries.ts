@@ -29,3 +29,11 @@ export function useCreateStudio() {
     onSettled: useReloadAccount(),
   });
 }
+
+export function useAcceptInvite() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (id: string) => api.post('/me/invites/{id}/accept', { path: { id } }),
+    onSettled: useReloadAccount(),
+  });
+}
