@@ -1,15 +1,15 @@
 import type { PushSender } from '../src/modules/alerts/push-sender.ts';
 
 export interface FakePushSender extends PushSender {
-  pushes: { token: string; title: string; body: string }[];
+  pushes: { token: string; title: string; body: string; tourId?: string }[];
 }
 
 export function createFakePushSender(): FakePushSender {
   const pushes: FakePushSender['pushes'] = [];
   return {
     pushes,
-    send(token, title, body) {
-      pushes.push({ token, title, body });
+    send(token, title, body, tourId) {
+      pushes.push({ token, title, body, tourId });
       return Promise.resolve();
     },
   };

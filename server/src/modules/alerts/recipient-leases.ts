@@ -1,0 +1,97 @@
+import { and, eq, exists, gt, isNull, lte, or, sql } from 'drizzle-orm';
+import type { Database } from '../../db/client.ts';
+import { isAnyOf } from '../../db/queries.ts';
+import {
+  alertRecipients,
+  alerts,
+  pendingDeliveries,
+  type AlertChannel,
+} from '../../db/schema/alerts.ts';
+import { studios } from '../../db/schema/studios.ts';
+import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { addMilliseconds, MINUTE_MS } from '../../lib/clock.ts';
+
+/** After this long, another worker takes over the recipients of one that died. */
+export const DELIVERY_LEASE_MS = 5 * MINUTE_MS;
+const BATCH_SIZE = 10;
+
+export type Recipient = Awaited<ReturnType<typeof leaseRecipients>>[number];
+
+/** Matches the recipients that have a pending alert which is not on hold. */
+export function matchDueRecipients(db: Database, now: Date) {
+  const { offlineHoldUntil } = alertRecipients;
+  return exists(
+    db
+      .select({ id: alerts.id })
+      .from(pendingDeliveries)
+      .innerJoin(alerts, eq(alerts.id, pendingDeliveries.alertId))
+      .where(
+        and(
+          eq(pendingDeliveries.recipientId, alertRecipients.id),
+          or(eq(alerts.kind, 'expiry'), isNull(offlineHoldUntil), lte(offlineHoldUntil, now)),
+        ),
+      ),
+  );
+}
+
+/** Leases the next due recipients whose id follows afterId, and returns them in id order. */
+export async function leaseRecipients(
+  { db, clock }: Dependencies,
+  channel: AlertChannel,
+  afterId?: string,
+) {
+  const now = clock.now();
+  const dueRecipients = db
+    .select({ id: alertRecipients.id })
+    .from(alertRecipients)
+    .where(
+      and(
+        eq(alertRecipients.channel, channel),
+        afterId ? gt(alertRecipients.id, afterId) : undefined,
+        or(isNull(alertRecipients.leaseExpiresAt), lte(alertRecipients.leaseExpiresAt, now)),
+        matchDueRecipients(db, now),
+      ),
+    )
+    .orderBy(alertRecipients.id)
+    .limit(BATCH_SIZE)
+    .for('no key update', { skipLocked: true });
+  const leases = await db
+    .update(alertRecipients)
+    .set({ leaseExpiresAt: addMilliseconds(now, DELIVERY_LEASE_MS) })
+    .where(sql`${alertRecipients.id} = any(array(${dueRecipients}))`)
+    .returning({ id: alertRecipients.id });
+
+  return db
+    .select({
+      id: alertRecipients.id,
+      pushToken: alertRecipients.pushToken,
+      isEnabled: alertRecipients.isEnabled,
+      offlineHoldUntil: alertRecipients.offlineHoldUntil,
+      email: users.email,
+      studio: {
+        id: studios.id,
+        name: studios.name,
+        timeZone: studios.timeZone,
+        plan: studios.plan,
+        planExpiresAt: studios.planExpiresAt,
+      },
+    })
+    .from(alertRecipients)
+    .innerJoin(users, eq(users.id, alertRecipients.userId))
+    .leftJoin(studios, eq(studios.id, users.studioId))
+    .where(
+      isAnyOf(
+        alertRecipients.id,
+        leases.map((lease) => lease.id),
+      ),
+    )
+    .orderBy(alertRecipients.id);
+}
+
+export async function releaseRecipient(db: Database, recipientId: string): Promise<void> {
+  await db
+    .update(alertRecipients)
+    .set({ leaseExpiresAt: null })
+    .where(eq(alertRecipients.id, recipientId));
+}
