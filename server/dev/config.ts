@@ -23,6 +23,7 @@ export function createDevConfig(environment: NodeJS.ProcessEnv): Config {
     PUBLIC_BASE_URL: `http://${getPublicHostname()}:${environment.PORT ?? 4000}`,
     ACCESS_TOKEN_SECRET: 'development-only-access-token-secret',
     GOOGLE_CLIENT_IDS: DEV_CLIENT_ID,
+    BILLING_CONTACT_EMAIL: 'billing@panokeep.example',
     LOG_LEVEL: 'warn',
     ...environment,
   });

@@ -11,13 +11,17 @@ const commaSeparatedListSchema = z
 export const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  PUBLIC_BASE_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  PUBLIC_BASE_URL: z
+    .url({ protocol: /^https?$/ })
+    .regex(/^https?:\/\/[^/?#]+\/?$/, 'must be an origin, with no path')
+    .transform((url) => new URL(url).origin),
   ACCESS_TOKEN_SECRET: z.string().min(32),
   GOOGLE_CLIENT_IDS: commaSeparatedListSchema,
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
+  BILLING_CONTACT_EMAIL: z.email().optional(),
   HOST_REQUESTS_PER_SECOND: z.coerce.number().positive().default(5),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });

@@ -7,6 +7,7 @@ import { billingRoutes } from './modules/billing/routes.ts';
 import { calendarRoutes } from './modules/calendar/routes.ts';
 import { clientRoutes } from './modules/clients/routes.ts';
 import { exportRoutes } from './modules/exports/routes.ts';
+import { publicGalleryRoutes } from './modules/gallery/public-routes.ts';
 import { galleryRoutes } from './modules/gallery/routes.ts';
 import { healthCheckRoutes } from './modules/health-checks/routes.ts';
 import { importRoutes } from './modules/imports/routes.ts';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...alertRoutes,
   ...calendarRoutes,
   ...galleryRoutes,
+  ...publicGalleryRoutes,
   ...importRoutes,
   ...exportRoutes,
   ...pairingRoutes,
