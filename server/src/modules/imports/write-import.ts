@@ -62,6 +62,7 @@ async function insertTours(
   const currency =
     newTours.find(({ values }) => values.currency)?.values.currency ??
     (await getDefaultCurrency(context));
+  const emptyFields = { ...EMPTY_TOUR_FIELDS, currency };
   const firstGalleryOrder = await getNextGalleryOrder(context);
   const galleryOrders = new Map(
     newTours
@@ -74,9 +75,6 @@ async function insertTours(
   );
 
   const rows = newTours.map(({ link, values }) => ({
-    ...createLinkColumns(link, values.host),
-    ...applyValues(context, { ...EMPTY_TOUR_FIELDS, currency }, values, clientIds),
-    galleryOrder: galleryOrders.get(values) ?? EMPTY_TOUR_FIELDS.galleryOrder,
     studioId: studio.id,
     title: values.title ?? truncateText(link.url, MAX_TITLE_LENGTH),
     isTitlePending: values.title === undefined,
@@ -85,18 +83,21 @@ async function insertTours(
     nextCheckAt: now,
     createdAt: now,
     updatedAt: now,
+    ...createLinkColumns(link, values.host),
+    ...applyValues(context, emptyFields, values, clientIds),
+    galleryOrder: galleryOrders.get(values) ?? emptyFields.galleryOrder,
   }));
   await insertRows(db, tours, rows);
 }
 
 async function fillTours(context: StudioContext, plan: ImportPlan, clientIds: ClientIds) {
   const rows = plan.updatedTours.map(({ tour, values }) => ({
-    ...applyValues(context, tour, values, clientIds),
     id: tour.id,
     title: values.title ?? tour.title,
     isTitlePending: tour.isTitlePending && values.title === undefined,
     notes: values.notes ?? tour.notes,
     updatedAt: context.now,
+    ...applyValues(context, tour, values, clientIds),
   }));
   await updateRows(context.db, tours, rows);
   await advanceUnsettledRenewals(
@@ -114,7 +115,7 @@ function applyValues(
 ): TourFields {
   const { clientName, termEndDate, termAnchorDay, invoiceTerm } = values;
   const clientId = clientName ? clientIds.get(getClientNameKey(clientName)) : undefined;
-  const fields = applyTourChanges(context, tour, { ...values, clientId }, tour.galleryOrder);
+  const fields = applyTourChanges(context, tour, { clientId, ...values }, tour.galleryOrder);
   // The anchor day no longer applies if the date was edited in the exported file.
   if (termEndDate && termAnchorDay && addMonths(termEndDate, 0, termAnchorDay) === termEndDate) {
     fields.termAnchorDay = termAnchorDay;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { toKeyword } from './text.ts';
 
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
@@ -61,10 +62,7 @@ function parseDateWithMonthName(text: string): string | undefined {
 function formatDate(year = '', month = '', day = ''): string | undefined {
   const fullYear = year.length === 2 ? `20${year}` : year;
   const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const timestamp = Date.parse(`${date}T00:00:00Z`);
-  return !Number.isNaN(timestamp) && new Date(timestamp).toISOString().startsWith(date)
-    ? date
-    : undefined;
+  return z.regexes.date.test(date) ? date : undefined;
 }
 
 function createMonthNumbers(): Map<string, string> {

@@ -6,6 +6,9 @@ import { parsePriceCell, type PriceCell } from '../cells/prices.ts';
 import { quoteText } from '../cells/text.ts';
 import type { Cell } from '../files/sheet.ts';
 
+/** As in 86.40000000000001: nobody types this many decimals. */
+const FLOATING_POINT_FRACTION = /\.\d{10}/;
+
 export interface CurrencyChoice {
   /** Empty for prices that have no sign. */
   sign: string;
@@ -75,8 +78,9 @@ function getPriceValues(
   const currency = price.currency ?? currenciesBySign.get(price.sign);
   if (amount === undefined || !currency) return { currency: price.currency, error: price.error };
 
-  // A formula's result is rounded as the workbook displays it.
-  const exactAmount = price.isNumber ? Number(amount).toFixed(getCurrencyDigits(currency)) : amount;
+  // A computed amount is rounded as a spreadsheet displays it.
+  const isComputed = price.isNumber || FLOATING_POINT_FRACTION.test(amount);
+  const exactAmount = isComputed ? Number(amount).toFixed(getCurrencyDigits(currency)) : amount;
   const result = parsePrice(trimFraction(exactAmount), currency);
   return result.isValid
     ? { renewalPrice: result.price, currency }

@@ -1,4 +1,4 @@
-import { inferColumnFormat } from '../cells/column-format.ts';
+import { inferColumnFormat, selectReading } from '../cells/column-format.ts';
 import { DATE_ORDERS, getDateReadings } from '../cells/dates.ts';
 import { hasLink } from '../cells/links.ts';
 import { truncateText } from '../cells/text.ts';
@@ -6,13 +6,12 @@ import { type ImportField } from '../columns/fields.ts';
 import { findTable, type Table } from '../columns/find-table.ts';
 import { matchColumns } from '../columns/match-columns.ts';
 import { readSheets } from '../files/read-sheets.ts';
-import { ImportFileError, type Cell, type SheetRow } from '../files/sheet.ts';
+import { ImportFileError, type Cell } from '../files/sheet.ts';
 import type { ImportRow } from '../import-row.ts';
 import type { SpreadsheetLayout, SpreadsheetOptions } from '../schemas.ts';
 import { parseRow } from './parse-row.ts';
 import { readPriceColumn } from './price-column.ts';
 
-const BLANK_CELL: Cell = { text: '' };
 const EXAMPLE_COUNT = 2;
 const MAX_EXAMPLE_LENGTH = 80;
 const EXTRA_CELLS_MESSAGE =
@@ -33,32 +32,31 @@ export async function readSpreadsheet(
 
   const fields = settings.fields ?? matchColumns(table.columns);
   const columnIndexes = getColumnIndexes(table, fields);
-  const getCell = ({ cells }: SheetRow, field: ImportField) =>
-    cells[columnIndexes.get(field) ?? -1] ?? BLANK_CELL;
-  const getHeader = (field: ImportField) =>
-    table.columns[columnIndexes.get(field) ?? -1]?.header ?? '';
-
-  const dates = inferColumnFormat(
-    DATE_ORDERS,
-    table.rows
-      .map((row) => getCell(row, 'termEndDate').text)
-      .map((text) => ({ text, readings: getDateReadings(text) })),
-    settings.dateOrder,
+  const headers = mapByField(
+    columnIndexes,
+    table.columns.map(({ header }) => header),
   );
+  const rowCells = table.rows.map(({ cells }) => mapByField(columnIndexes, cells));
+
+  const dateCells = rowCells.map((cells) => {
+    const text = cells.get('termEndDate')?.text ?? '';
+    return { text, readings: getDateReadings(text) };
+  });
+  const dates = inferColumnFormat(DATE_ORDERS, dateCells, settings.dateOrder);
   const prices = readPriceColumn(
-    table.rows.map((row) => ({
-      priceCell: getCell(row, 'renewalPrice'),
-      currencyText: getCell(row, 'currency').text,
+    rowCells.map((cells) => ({
+      priceCell: cells.get('renewalPrice') ?? { text: '' },
+      currencyText: cells.get('currency')?.text ?? '',
     })),
-    { ...settings, header: getHeader('renewalPrice') },
+    { ...settings, header: headers.get('renewalPrice') ?? '' },
   );
 
   const rows = table.rows.map((sheetRow, index) => {
     const row = parseRow({
       rowNumber: sheetRow.rowNumber,
-      getCell: (field) => getCell(sheetRow, field),
-      getHeader,
-      dateOrder: dates.format,
+      cells: rowCells[index] ?? new Map<ImportField, Cell>(),
+      headers,
+      termEndDate: selectReading(dateCells[index]?.readings ?? {}, dates.format),
       price: prices.values[index] ?? {},
     });
     // An unquoted delimiter shifts the values that follow it into other columns.
@@ -94,4 +92,13 @@ function getColumnIndexes(table: Table, fields: (ImportField | null)[]): Map<Imp
     columnIndexes.set('url', titleIndex);
   }
   return columnIndexes;
+}
+
+function mapByField<Item>(columnIndexes: Map<ImportField, number>, items: Item[]) {
+  const itemsByField = new Map<ImportField, Item>();
+  for (const [field, columnIndex] of columnIndexes) {
+    const item = items[columnIndex];
+    if (item !== undefined) itemsByField.set(field, item);
+  }
+  return itemsByField;
 }
