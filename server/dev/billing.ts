@@ -6,8 +6,31 @@ import type { FakeDependencies } from './fake-dependencies.ts';
 
 const optionalInstantSchema = z.iso.datetime({ offset: true }).pipe(z.coerce.date()).optional();
 
+const storeSettingsSchema = z.object({
+  purchaseOutcome: z.enum(['granted', 'cancelled', 'failed', 'unavailable']),
+});
+
 export function createBillingDevRoutes({ store }: FakeDependencies): Route[] {
+  let storeSettings: z.infer<typeof storeSettingsSchema> = { purchaseOutcome: 'granted' };
   return [
+    defineRoute({
+      method: 'get',
+      path: '/dev/store',
+      summary: 'Get how purchases end in the dev app',
+      access: 'public',
+      response: storeSettingsSchema,
+      handle: () => storeSettings,
+    }),
+    defineRoute({
+      method: 'put',
+      path: '/dev/store',
+      summary: 'Set how purchases end in the dev app; "unavailable" behaves as production does',
+      access: 'public',
+      body: storeSettingsSchema,
+      handle({ body }) {
+        storeSettings = body;
+      },
+    }),
     defineRoute({
       method: 'post',
       path: '/dev/receipts',

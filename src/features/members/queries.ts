@@ -4,6 +4,7 @@ import { STUDIO_QUERY_KEY } from '@/api/account';
 import { PERSISTED_QUERY_OPTIONS } from '@/api/cache-persister';
 import type { Schemas } from '@/api/types';
 import { useApi } from '@/api/use-api';
+import { showToast } from '@/components';
 
 export type Member = Schemas['Member'];
 export type Invite = Schemas['Invite'];
@@ -52,6 +53,7 @@ export function useResendInvite() {
   return useMutation({
     mutationFn: (id: string) =>
       api.post('/invites/{id}/resend', { path: { id }, timeoutMs: EMAIL_TIMEOUT_MS }),
+    onSuccess: () => showToast('Invitation sent'),
     onSettled: useInvalidateTeam(),
   });
 }
@@ -60,6 +62,7 @@ export function useRevokeInvite() {
   const api = useApi();
   return useMutation({
     mutationFn: (id: string) => api.delete('/invites/{id}', { path: { id } }),
+    onSuccess: () => showToast('Invitation revoked'),
     onSettled: useInvalidateTeam(),
   });
 }
@@ -68,7 +71,8 @@ export function useRemoveMember() {
   const api = useApi();
   return useMutation({
     meta: { isErrorHandled: true },
-    mutationFn: (id: string) => api.delete('/members/{id}', { path: { id } }),
+    mutationFn: ({ id }: Member) => api.delete('/members/{id}', { path: { id } }),
+    onSuccess: (_, member) => showToast(`${member.displayName} was removed`),
     onSettled: useInvalidateTeam(),
   });
 }

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
+import { View } from 'react-native';
+
+import { useStudio, type Studio } from '@/api/account';
+import { useIsOffline } from '@/api/connectivity';
+import { Button, Notice, playHaptic, showErrorToast, showToast, Text } from '@/components';
+
+import { createPlanRequestUrl } from '../plan-choice';
+import {
+  describeExcess,
+  describePurchaseError,
+  formatPlanExpiry,
+  PLAN_NAMES,
+  type PlanCatalog,
+  type PlanLimits,
+} from '../plan-labels';
+import { usePurchasePlan } from '../queries';
+
+interface PlanActionProps {
+  catalog: PlanCatalog;
+  limits: PlanLimits;
+}
+
+function Caption({ text }: { text: string }) {
+  return (
+    <Text preset="secondary" color="text-muted" className="text-center">
+      {text}
+    </Text>
+  );
+}
+
+function describeReturnToFree(studio: Studio): string {
+  const expiry = formatPlanExpiry(studio);
+  return expiry
+    ? `Unless your plan is renewed, you return to Free on ${expiry}. Nothing is deleted.`
+    : 'You return to Free when your plan ends. Nothing is deleted.';
+}
+
+function PurchaseButton({ limits }: { limits: PlanLimits }) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const purchase = usePurchasePlan();
+  const excess = describeExcess(useStudio().data, limits);
+  const name = PLAN_NAMES[limits.plan];
+
+  async function buyPlan() {
+    // The purchase replaces this button, and `mutate` callbacks do not outlive their component.
+    const studio = await purchase.mutateAsync(limits.plan).catch(() => null);
+    if (!studio) return;
+    playHaptic();
+    showToast(`Your studio is on the ${PLAN_NAMES[studio.plan]} plan`);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <>
+      {purchase.error && <Notice tone="danger" message={describePurchaseError(purchase.error)} />}
+      {excess !== '' && <Caption text={`On ${name}, ${excess} will be read-only.`} />}
+      <Button
+        label={`Continue with ${name}`}
+        disabled={isOffline}
+        isLoading={purchase.isPending}
+        onPress={buyPlan}
+      />
+    </>
+  );
+}
+
+function ContactButton({ catalog: { contactEmail }, limits }: PlanActionProps) {
+  const studio = useStudio().data;
+  const contact = contactEmail ?? 'whoever runs Panokeep for you';
+
+  function writeRequest(address: string) {
+    openURL(createPlanRequestUrl(address, studio, limits.plan)).catch(() =>
+      showErrorToast(`No mail app was found. Write to ${address}.`),
+    );
+  }
+
+  return (
+    <>
+      <Caption text={`Plans can’t be bought in the app. Write to ${contact}, then tap Restore.`} />
+      {contactEmail && (
+        <Button
+          label={`Ask about ${PLAN_NAMES[limits.plan]}`}
+          icon="mail-outline"
+          onPress={() => writeRequest(contactEmail)}
+        />
+      )}
+    </>
+  );
+}
+
+function PlanActionContent({ catalog, limits }: PlanActionProps) {
+  const navigation = useNavigation();
+  const studio = useStudio().data;
+  const isForSale = catalog.products.some(({ planId }) => planId === limits.plan);
+
+  if (limits.plan !== 'free' && !isForSale)
+    return <ContactButton catalog={catalog} limits={limits} />;
+  if (limits.plan !== 'free' && limits.plan !== studio.plan)
+    return <PurchaseButton key={limits.plan} limits={limits} />;
+  return (
+    <>
+      {limits.plan !== studio.plan && <Caption text={describeReturnToFree(studio)} />}
+      <Button
+        label={`Stay on ${PLAN_NAMES[studio.plan]}`}
+        variant="secondary"
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+}
+
+/** What the owner can do about the selected plan. */
+export function PlanAction(props: PlanActionProps) {
+  return (
+    <View className="flex-1 gap-2.5">
+      <PlanActionContent {...props} />
+    </View>
+  );
+}
