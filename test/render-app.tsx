@@ -21,7 +21,7 @@ export async function navigate(name, params) {
 }
 
 export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
+  return navigationRef.current?.getCurrentRoute();
 }
 
 /** Waits for an enabled control, then presses it. */

@@ -35,6 +35,8 @@ export class FakeServer {
   readonly state = {} as FakeState;
   /** Requests that had no handler. `renderApp` fails a test that leaves any. */
   readonly unhandledRequests: string[] = [];
+  /** When false, requests time out although the device has a connection. */
+  isReachable = true;
   private readonly routes: Route[] = [];
   private readonly requests: (FakeRequest<unknown> & Pick<Route, 'method' | 'template'>)[] = [];
 
@@ -68,6 +70,7 @@ export class FakeServer {
   }
 
   readonly adapter: AxiosAdapter = async (config) => {
+    if (!this.isReachable) throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);
     const response = { status: 200, statusText: '', headers: {}, config };
     try {
       // Serialising copies the result, so the app never shares an object with `state`.

@@ -1,3 +1,4 @@
+import { DEMO_EMAILS } from '../demo-emails';
 import type { Scenarios } from '../scenario';
 
 export const scenarios: Scenarios = {
@@ -15,6 +16,15 @@ export const scenarios: Scenarios = {
     await capture('setup-errors');
     await fill('Studio name', 'North Lens');
     await capture('setup-available');
+    await fill('Studio name', 'Lumen Tours');
+    await capture('setup-taken');
+  },
+
+  async invite({ signIn, press, capture }) {
+    await signIn(DEMO_EMAILS.invited);
+    await capture('join');
+    await press('Create my own studio instead');
+    await capture('setup-invited');
   },
 
   async 'load-error'({ failRequests, signIn, capture }) {
@@ -25,8 +35,8 @@ export const scenarios: Scenarios = {
 
   async offline({ createOwner, signIn, goOffline, capture }) {
     await signIn((await createOwner('free')).email);
-    await capture('tabs');
+    await capture('first-launch');
     await goOffline();
-    await capture('tabs-offline');
+    await capture('offline');
   },
 };

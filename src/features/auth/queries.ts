@@ -3,6 +3,7 @@ import { getCalendars } from 'expo-localization';
 
 import { ME_QUERY_KEY } from '@/api/account';
 import { useApi } from '@/api/use-api';
+import { RECEIVED_INVITES_KEY } from '@/features/members/queries';
 
 import type { StudioFormValues } from './studio-form';
 
@@ -17,6 +18,7 @@ function useReloadAccount() {
     Promise.allSettled([
       api.refreshSession(),
       queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY }),
+      queryClient.invalidateQueries({ queryKey: RECEIVED_INVITES_KEY }),
     ]);
 }
 

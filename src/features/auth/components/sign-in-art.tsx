@@ -12,7 +12,7 @@ export function SignInArt() {
       aria-hidden
       className="max-h-[290px] min-h-[200px] w-full max-w-[326px] grow items-center self-center"
     >
-      <Illustration name="bedroom" style={{ ...BACK_CARD_STYLE, width: '72%', opacity: 0.55 }} />
+      <Illustration name="cafe" style={{ ...BACK_CARD_STYLE, width: '72%', opacity: 0.6 }} />
       <Illustration name="villa" style={{ ...BACK_CARD_STYLE, width: '86%', top: 26 }} />
       <View
         className="mt-[58px] w-full grow overflow-hidden rounded-card bg-surface"

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useIsOffline } from '@/api/connectivity';
@@ -11,7 +12,7 @@ import { StudioFields } from '../components/studio-fields';
 import { useCreateStudio } from '../queries';
 import { studioFormSchema } from '../studio-form';
 
-export function StudioSetupScreen() {
+export function StudioSetupScreen({ notices }: { notices: ReactNode }) {
   const isOffline = useIsOffline();
   const createStudio = useCreateStudio();
   const form = useForm({
@@ -41,6 +42,7 @@ export function StudioSetupScreen() {
         />
       }
     >
+      {notices}
       <StudioFields form={form} />
       <GallerySample caption="Your gallery" studioName={name.trim() || 'Your studio'} />
     </OnboardingLayout>
