@@ -9,9 +9,11 @@ import type { FakeDependencies } from './fake-dependencies.ts';
 export { seedAlerts } from './demo/alerts.ts';
 
 const pushSchema = z.object({ token: z.string(), title: z.string(), body: z.string() });
+const permissionSchema = z.object({ permission: z.enum(['granted', 'denied']) });
 
 export function createAlertDevRoutes({ pushSender, mailer }: FakeDependencies): Route[] {
   const fetchedPushes = new WeakSet<object>();
+  let devicePermission: z.infer<typeof permissionSchema> = { permission: 'granted' };
   return [
     defineRoute({
       method: 'post',
@@ -48,6 +50,25 @@ export function createAlertDevRoutes({ pushSender, mailer }: FakeDependencies): 
         );
         for (const push of items) fetchedPushes.add(push);
         return { items };
+      },
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/dev/push-permission',
+      summary: "Get the notification permission of the dev app's stand-in",
+      access: 'public',
+      response: permissionSchema,
+      handle: () => devicePermission,
+    }),
+    defineRoute({
+      method: 'put',
+      path: '/dev/push-permission',
+      summary:
+        'Grant or deny notifications; the dev app reads it when it returns to the foreground',
+      access: 'public',
+      body: permissionSchema,
+      handle({ body }) {
+        devicePermission = body;
       },
     }),
     defineRoute({

@@ -1,5 +1,4 @@
-import { fileURLToPath } from 'node:url';
-import { Eta } from 'eta';
+import { renderTemplate } from '../lib/templates.ts';
 import type { MailMessage } from './mailer.ts';
 
 export interface EmailLink {
@@ -27,12 +26,6 @@ export interface EmailContent {
   footer: string;
 }
 
-// The path is the same from src/mail and from dist/mail.
-const eta = new Eta({
-  views: fileURLToPath(new URL('../../templates', import.meta.url)),
-  cache: true,
-});
-
 function formatLink({ label, url }: EmailLink): string {
   return `${label}: ${url}`;
 }
@@ -51,6 +44,6 @@ export function renderEmail(to: string, content: EmailContent): MailMessage {
     to,
     subject: content.subject,
     text: renderText(content),
-    html: eta.render('email', content),
+    html: renderTemplate('email', content),
   };
 }

@@ -84,47 +84,52 @@ describe('GET /alerts', () => {
   });
 });
 
-describe('POST /alerts/{id}/read', () => {
-  async function createAlertIds(alertCount) {
+describe('marking alerts read', () => {
+  const PATH_BUILDERS = [
+    ['an alert', (alert) => `/alerts/${alert.id}/read-through`],
+    ['a tour', (alert) => `/tours/${alert.tourId}/alerts/read`],
+  ];
+
+  async function createAlerts(alertCount) {
     await insertRemindedTours(owner, alertCount);
-    return (await fetchAlerts(owner)).items.map((alert) => alert.id);
+    return (await fetchAlerts(owner)).items;
   }
 
   async function fetchReadFlags(user) {
     return (await fetchAlerts(user)).items.map((alert) => alert.isRead);
   }
 
-  it('marks one alert read', async () => {
-    const alertIds = await createAlertIds(3);
+  it("by a tour marks only that tour's alerts", async () => {
+    const alerts = await createAlerts(3);
 
-    const response = await owner.post(`/alerts/${alertIds[1]}/read`);
+    const response = await owner.post(`/tours/${alerts[1].tourId}/alerts/read`);
 
     expect(response.body).toEqual({ unreadCount: 2 });
     expect(await fetchReadFlags(owner)).toEqual([false, true, false]);
   });
 
-  it('marks the older alerts too with includesOlder, and no newer one', async () => {
-    const alertIds = await createAlertIds(3);
+  it('by an alert marks the older alerts too, and no newer one', async () => {
+    const alerts = await createAlerts(3);
 
-    await owner.post(`/alerts/${alertIds[1]}/read`).send({ includesOlder: true });
+    await owner.post(`/alerts/${alerts[1].id}/read-through`);
 
     expect(await fetchReadFlags(owner)).toEqual([false, true, true]);
   });
 
-  it('marks an alert read for a member and not for the owner', async () => {
+  it.each(PATH_BUILDERS)('by %s affects the member and not the owner', async (_name, getPath) => {
     const member = await createMember(owner);
-    const [alertId] = await createAlertIds(1);
+    const [alert] = await createAlerts(1);
 
-    await member.post(`/alerts/${alertId}/read`).expect(200);
+    await member.post(getPath(alert)).expect(200);
 
     expect(await fetchReadFlags(member)).toEqual([true]);
     expect(await fetchReadFlags(owner)).toEqual([false]);
   });
 
-  it('returns 404 to an outsider', async () => {
-    const [alertId] = await createAlertIds(1);
+  it.each(PATH_BUILDERS)('by %s returns 404 to an outsider', async (_name, getPath) => {
+    const [alert] = await createAlerts(1);
     const outsider = await createOwner();
 
-    await outsider.post(`/alerts/${alertId}/read`).expect(404);
+    await outsider.post(getPath(alert)).expect(404);
   });
 });

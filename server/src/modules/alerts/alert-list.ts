@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { alerts, unreadAlerts } from '../../db/schema/alerts.ts';
 import { clients } from '../../db/schema/clients.ts';
@@ -69,28 +69,29 @@ export async function listAlerts({ db }: Dependencies, member: Member, cursor?: 
   };
 }
 
-async function getSequenceNumber(db: Database, member: Member, alertId: string): Promise<number> {
+async function markAlertsRead(db: Database, member: Member, condition: SQL) {
+  const alertIds = db
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(and(eq(alerts.studioId, member.studioId), condition));
+  await db
+    .delete(unreadAlerts)
+    .where(and(eq(unreadAlerts.userId, member.userId), inArray(unreadAlerts.alertId, alertIds)));
+  return { unreadCount: await countUnreadAlerts(db, member) };
+}
+
+/** Leaves unread any alert newer than alertId, which the user may not have seen. */
+export async function markAlertsReadThrough({ db }: Dependencies, member: Member, alertId: string) {
   const [alert] = await db
     .select({ sequenceNumber: alerts.sequenceNumber })
     .from(alerts)
     .where(and(eq(alerts.id, alertId), eq(alerts.studioId, member.studioId)));
   if (!alert) throw new NotFoundError('alert');
-  return alert.sequenceNumber;
+  return markAlertsRead(db, member, lte(alerts.sequenceNumber, alert.sequenceNumber));
 }
 
-/** includesOlder leaves unread an alert that arrived after the user last saw the list. */
-export async function markAlertRead(
-  { db }: Dependencies,
-  member: Member,
-  alertId: string,
-  includesOlder: boolean,
-) {
-  const sequenceNumber = await getSequenceNumber(db, member, alertId);
-  const compare = includesOlder ? lte : eq;
-  await db.execute(sql`
-    delete from ${unreadAlerts} using ${alerts}
-    where ${eq(unreadAlerts.userId, member.userId)}
-      and ${eq(unreadAlerts.alertId, alerts.id)}
-      and ${compare(alerts.sequenceNumber, sequenceNumber)}`);
-  return { unreadCount: await countUnreadAlerts(db, member) };
+export async function markTourAlertsRead({ db }: Dependencies, member: Member, tourId: string) {
+  const isStudioTour = and(eq(tours.id, tourId), eq(tours.studioId, member.studioId));
+  if ((await db.$count(tours, isStudioTour)) === 0) throw new NotFoundError('tour');
+  return markAlertsRead(db, member, eq(alerts.tourId, tourId));
 }

@@ -6,7 +6,7 @@ import {
   idParamsSchema,
   idSchema,
 } from '../../http/schemas.ts';
-import { listAlerts, markAlertRead } from './alert-list.ts';
+import { listAlerts, markAlertsReadThrough, markTourAlertsRead } from './alert-list.ts';
 import { acknowledgePushMessages, listPushMessages } from './push-sender.ts';
 import { getEmailAlerts, setEmailAlerts, setPushToken } from './recipients.ts';
 import {
@@ -15,6 +15,7 @@ import {
   emailAlertsSchema,
   pushMessageSchema,
   pushTokenSchema,
+  unreadCountSchema,
 } from './schemas.ts';
 
 export const alertRoutes = [
@@ -29,14 +30,23 @@ export const alertRoutes = [
   }),
   defineRoute({
     method: 'post',
-    path: '/alerts/{id}/read',
-    summary: 'Mark an alert read for the caller, and with includesOlder every alert before it',
+    path: '/alerts/{id}/read-through',
+    summary: 'Mark an alert and every older one read for the caller',
     access: 'member',
     params: idParamsSchema,
-    body: z.object({ includesOlder: z.boolean().default(false) }).prefault({}),
-    response: z.object({ unreadCount: z.int() }),
-    handle: ({ dependencies, caller, params, body }) =>
-      markAlertRead(dependencies, caller, params.id, body.includesOlder),
+    response: unreadCountSchema,
+    handle: ({ dependencies, caller, params }) =>
+      markAlertsReadThrough(dependencies, caller, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tours/{id}/alerts/read',
+    summary: "Mark a tour's alerts read for the caller",
+    access: 'member',
+    params: idParamsSchema,
+    response: unreadCountSchema,
+    handle: ({ dependencies, caller, params }) =>
+      markTourAlertsRead(dependencies, caller, params.id),
   }),
   defineRoute({
     method: 'put',

@@ -22,6 +22,8 @@ export const alertPageSchema = z
   .object({ items: z.array(alertSchema), nextCursor: z.string().nullable(), unreadCount: z.int() })
   .meta({ id: 'AlertPage' });
 
+export const unreadCountSchema = z.object({ unreadCount: z.int() });
+
 export const alertCursorSchema = z
   .string()
   .regex(/^[1-9]\d{0,14}$/, 'This page of alerts was not found.')

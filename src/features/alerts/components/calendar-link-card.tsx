@@ -1,0 +1,48 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { Platform, View } from 'react-native';
+
+import { showError } from '@/api/show-error';
+import { Button, Card, IconButton, showErrorToast, showToast, Text } from '@/components';
+import { useServices } from '@/services/services';
+
+export function CalendarLinkCard({ url }: { url: string }) {
+  const { shareText } = useServices();
+  // Android's calendar apps do not subscribe to webcal links.
+  const canSubscribe = Platform.OS !== 'android';
+
+  const copyLink = () => setStringAsync(url).then(() => showToast('Link copied'), showError);
+  const subscribe = () =>
+    openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
+      showErrorToast('No calendar app opened the link. Copy it instead.'),
+    );
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text preset="caption" color="text-muted">
+            Your private link
+          </Text>
+          <Text selectable numberOfLines={1} ellipsizeMode="middle">
+            {url}
+          </Text>
+        </View>
+        <IconButton
+          icon="share-outline"
+          label="Share link"
+          onPress={() => shareText({ message: url }).catch(showError)}
+        />
+      </View>
+      {canSubscribe && (
+        <Button label="Add to calendar" icon="calendar-outline" onPress={subscribe} />
+      )}
+      <Button
+        label="Copy link"
+        icon="copy-outline"
+        variant={canSubscribe ? 'secondary' : 'primary'}
+        onPress={copyLink}
+      />
+    </Card>
+  );
+}

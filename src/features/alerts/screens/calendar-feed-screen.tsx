@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+
+import { useStudio } from '@/api/account';
+import { useIsOffline } from '@/api/connectivity';
+import { getErrorMessage } from '@/api/errors';
+import {
+  EmptyState,
+  ErrorState,
+  Notice,
+  OfflineBanner,
+  ScreenHeader,
+  ScrollScreen,
+  SectionHeader,
+  Skeleton,
+  SkeletonList,
+} from '@/components';
+
+import { CalendarLinkActions } from '../components/calendar-link-actions';
+import { CalendarLinkCard } from '../components/calendar-link-card';
+import { InfoRow } from '../components/info-row';
+import { LockedAlerts } from '../components/locked-alerts';
+import { useCalendarFeed, useCreateCalendarFeed } from '../settings-queries';
+
+export function CalendarFeedScreen() {
+  const { data: studio } = useStudio();
+  return (
+    <ScrollScreen header={<ScreenHeader title="Calendar feed" />} contentClassName="gap-5 pt-2">
+      {studio.hasPaidFeatures ? <CalendarFeedContent /> : <LockedAlerts feature="calendar" />}
+    </ScrollScreen>
+  );
+}
+
+function CalendarFeedContent() {
+  const query = useCalendarFeed();
+  const isOffline = useIsOffline();
+
+  if (query.isPending) {
+    return (
+      <>
+        <Skeleton height={204} radius={16} />
+        <SkeletonList rowCount={2} leading="avatar" />
+      </>
+    );
+  }
+  if (!query.data) {
+    return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />;
+  }
+  return (
+    <>
+      {isOffline && <OfflineBanner />}
+      {query.data.url ? <ActiveFeed url={query.data.url} /> : <FeedIntroduction />}
+    </>
+  );
+}
+
+function FeedIntroduction() {
+  const isOffline = useIsOffline();
+  const creation = useCreateCalendarFeed();
+  return (
+    <>
+      {creation.isError && <Notice tone="danger" message={getErrorMessage(creation.error)} />}
+      <EmptyState
+        icon="calendar-outline"
+        title="See renewals in your calendar"
+        message="Subscribe once with a private link. Every term end date appears, with your lead times as alarms, and moves when you renew."
+        action={{
+          label: 'Create private link',
+          disabled: isOffline || creation.isPending,
+          onPress: () => creation.mutate(),
+        }}
+      />
+    </>
+  );
+}
+
+function ActiveFeed({ url }: { url: string }) {
+  return (
+    <>
+      <CalendarLinkCard url={url} />
+      <View>
+        <SectionHeader title="How to subscribe" />
+        <InfoRow
+          icon={{ name: 'logo-apple' }}
+          title="Apple Calendar"
+          description="Add the link as a subscription, and keep its alerts on."
+        />
+        <InfoRow
+          icon={{ name: 'globe-outline' }}
+          title="Google Calendar or Outlook"
+          description="On a computer, add a calendar from a web address. These may use their own alarms, and can take a day to update."
+        />
+      </View>
+      <CalendarLinkActions />
+    </>
+  );
+}
