@@ -193,6 +193,7 @@ main.column {
   gap: 8px;
   padding: clamp(48px, 8vw, 104px) 24px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .message .mark {

@@ -1,0 +1,77 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+
+import { MenuSheet, playHaptic, useListProps } from '@/components';
+import type { Tour } from '@/features/tours/types';
+
+import { useReorderGallery } from '../queries';
+import { useCanEditGallery } from '../use-can-edit-gallery';
+import { NoShownTours } from './no-shown-tours';
+import { DRAG_DELAY_MS, ShownTourRow } from './shown-tour-row';
+
+// The pan starts just after the row's long press, so that scrolling and pull to refresh still work.
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+
+interface ShownTourListProps {
+  shownTours: Tour[];
+  hasTours: boolean;
+  header: ReactElement;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ShownTourList({ shownTours, hasTours, header, onRefresh }: ShownTourListProps) {
+  const listProps = useListProps(onRefresh);
+  const canEdit = useCanEditGallery();
+  const reorderGallery = useReorderGallery();
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
+  const [menuTour, setMenuTour] = useState<Tour>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const openMenu = useCallback((tour: Tour) => {
+    setMenuTour(tour);
+    setIsMenuOpen(true);
+  }, []);
+
+  function moveTour(fromIndex: number, toIndex: number) {
+    playHaptic();
+    reorderGallery.mutate(reorderItems(shownTours, fromIndex, toIndex).map((tour) => tour.id));
+  }
+
+  const menuIndex = shownTours.findIndex((tour) => tour.id === menuTour?.id);
+  const lastIndex = shownTours.length - 1;
+  const moves = [
+    { icon: 'arrow-up-circle-outline', label: 'Move to top', toIndex: 0 },
+    { icon: 'arrow-up', label: 'Move up', toIndex: Math.max(menuIndex - 1, 0) },
+    { icon: 'arrow-down', label: 'Move down', toIndex: Math.min(menuIndex + 1, lastIndex) },
+    { icon: 'arrow-down-circle-outline', label: 'Move to bottom', toIndex: lastIndex },
+  ] as const;
+
+  return (
+    <>
+      <ReorderableList
+        {...listProps}
+        data={shownTours}
+        keyExtractor={(tour) => tour.id}
+        renderItem={({ item }) => <ShownTourRow tour={item} canEdit={canEdit} onMove={openMenu} />}
+        panGesture={panGesture}
+        dragEnabled={canEdit}
+        autoscrollThresholdOffset={{ end: listProps.contentContainerStyle.paddingBottom }}
+        onReorder={({ from, to }) => moveTour(from, to)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<NoShownTours hasTours={hasTours} />}
+      />
+      <MenuSheet
+        title={menuTour?.title ?? ''}
+        subtitle={`Number ${menuIndex + 1} of ${shownTours.length}. You can also hold a tour and drag it.`}
+        items={moves.map(({ toIndex, ...item }) => ({
+          ...item,
+          disabled: menuIndex < 0 || toIndex === menuIndex,
+          onPress: () => moveTour(menuIndex, toIndex),
+        }))}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
