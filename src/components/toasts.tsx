@@ -1,16 +1,29 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
-import { colors, fonts, radii, shadows, typography } from '@/theme/tokens';
+import { colors, radii, shadows, typography } from '@/theme/tokens';
 
-import type { Action } from './button';
+import { TextButton, type Action } from './button';
 import { Icon } from './icon';
 
 const ACTION_TOAST_DURATION_MS = 8000;
+const ACTION_WIDTH = 64;
+
+// Toasts start below the screen's header, so that its buttons stay within reach.
+const HEADER_HEIGHT = 64;
+
+// By default the action is on a line of its own below the text.
+const TRAILING_ACTION_STYLES = {
+  textContainer: { paddingRight: ACTION_WIDTH },
+  buttons: { position: 'absolute', top: 0, right: 0, bottom: 0, marginTop: 0 },
+} as const;
 
 export function Toasts() {
+  const insets = useSafeAreaInsets();
   return (
     <Toaster
       position="top-center"
+      offset={insets.top + HEADER_HEIGHT}
       theme="dark"
       visibleToasts={2}
       icons={{
@@ -23,15 +36,12 @@ export function Toasts() {
           ...shadows.raised,
           backgroundColor: colors['chip-active'],
           borderRadius: radii.card,
+          paddingVertical: 6,
         },
         titleStyle: { ...typography.rowTitle, fontWeight: 'normal', color: colors.surface },
         descriptionStyle: { ...typography.secondary, color: colors.skeleton },
-        actionButtonStyle: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 20 },
-        actionButtonTextStyle: {
-          fontFamily: fonts.semibold,
-          fontWeight: 'normal',
-          color: colors.accent,
-        },
+        toastContentStyle: { alignItems: 'center', gap: 12 },
+        textContainerStyle: { minHeight: 44, justifyContent: 'center', paddingVertical: 4 },
       }}
     />
   );
@@ -54,13 +64,17 @@ function showToastWithAction(
   const toastId = toast[variant](message, {
     description,
     duration: ACTION_TOAST_DURATION_MS,
-    action: {
-      label: action.label,
-      onClick: () => {
-        toast.dismiss(toastId);
-        action.onPress();
-      },
-    },
+    styles: TRAILING_ACTION_STYLES,
+    action: (
+      <TextButton
+        label={action.label}
+        color="accent"
+        onPress={() => {
+          toast.dismiss(toastId);
+          action.onPress();
+        }}
+      />
+    ),
   });
 }
 

@@ -1,10 +1,7 @@
 import type { Tour } from '@/features/tours/types';
 
+import { DEMO_EMAILS } from '../demo-emails';
 import type { ScenarioContext, Scenarios } from '../scenario';
-
-const PRO_OWNER = 'maya.chen@lumen.example';
-const DOWNGRADED_OWNER = 'lena.voss@voss.example';
-const FREE_OWNER = 'theo.park@firstlight.example';
 
 async function openDemoTour(
   context: ScenarioContext,
@@ -20,7 +17,7 @@ async function openDemoTour(
 export const scenarios: Scenarios = {
   async expiring(context) {
     const { press, scroll, capture } = context;
-    await openDemoTour(context, PRO_OWNER, (tour) => tour.title === 'Smith loft');
+    await openDemoTour(context, DEMO_EMAILS.pro, (tour) => tour.title === 'Smith loft');
     await capture('expiring');
     await press('Mark renewed');
     await capture('renew-sheet');
@@ -58,33 +55,33 @@ export const scenarios: Scenarios = {
   },
 
   async archived(context) {
-    await openDemoTour(context, PRO_OWNER, (tour) => tour.isArchived);
+    await openDemoTour(context, DEMO_EMAILS.pro, (tour) => tour.isArchived);
     await context.capture('archived');
   },
 
   async undated(context) {
-    await openDemoTour(context, PRO_OWNER, (tour) => tour.termEndDate === null);
+    await openDemoTour(context, DEMO_EMAILS.pro, (tour) => tour.termEndDate === null);
     await context.capture('undated');
   },
 
   async free(context) {
-    await openDemoTour(context, FREE_OWNER, (tour) => tour.termEndDate !== null);
+    await openDemoTour(context, DEMO_EMAILS.free, (tour) => tour.termEndDate !== null);
     await context.capture('free');
   },
 
   async 'read-only'(context) {
-    await openDemoTour(context, DOWNGRADED_OWNER, (tour) => tour.isReadOnly);
+    await openDemoTour(context, DEMO_EMAILS.downgraded, (tour) => tour.isReadOnly);
     await context.capture('read-only');
   },
 
   async deleted({ signIn, capture }) {
-    await signIn(PRO_OWNER, '/tours/deleted');
+    await signIn(DEMO_EMAILS.pro, '/tours/deleted');
     await capture('deleted');
   },
 
   async loading({ signIn, stallRequests, capture }) {
     await stallRequests('/tours*');
-    await signIn(PRO_OWNER, '/tours/any');
+    await signIn(DEMO_EMAILS.pro, '/tours/any');
     await capture('loading');
   },
 };

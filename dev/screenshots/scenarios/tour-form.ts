@@ -1,18 +1,18 @@
+import { DEMO_EMAILS } from '../demo-emails';
 import type { Scenarios } from '../scenario';
 
-const PRO_OWNER = 'maya.chen@lumen.example';
 const FORM_PATH = '/tour-form';
 
 export const scenarios: Scenarios = {
-  async add({ signIn, press, fill, scroll, capture }) {
-    await signIn(PRO_OWNER, FORM_PATH);
+  async add({ page, signIn, press, fill, scroll, capture }) {
+    await signIn(DEMO_EMAILS.pro, FORM_PATH);
     await capture('add-empty');
     await press('Save tour');
     await capture('add-errors');
     await fill('Tour link', 'https://tours.example/warehouse-loft');
     await press('Client');
     await capture('client-picker');
-    await fill('Search or add a client', 'Oak');
+    await page.getByRole('searchbox', { name: 'Search or add a client' }).fill('Oak');
     await capture('client-search');
     await press('Oakline Realty', 'radio');
     await press('In 1 year');

@@ -12,6 +12,20 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
+/** An invisible copy of `value` positions the suffix directly after the typed text. */
+function Suffix({ value, suffix }: Pick<TextFieldProps, 'value' | 'suffix'>) {
+  return (
+    <View className="absolute inset-x-0 flex-row gap-1" style={{ pointerEvents: 'none' }}>
+      <Text aria-hidden preset="value" className="opacity-0">
+        {value}
+      </Text>
+      <Text preset="value" numberOfLines={1} className="shrink">
+        {suffix}
+      </Text>
+    </View>
+  );
+}
+
 export function TextField({
   label,
   error,
@@ -60,11 +74,7 @@ export function TextField({
             }}
             {...inputProps}
           />
-          {suffix ? (
-            <Text preset="value" color="text-muted">
-              {suffix}
-            </Text>
-          ) : null}
+          {suffix ? <Suffix value={inputProps.value} suffix={suffix} /> : null}
         </View>
       </FieldCell>
     </Pressable>

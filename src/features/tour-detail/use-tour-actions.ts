@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 
 import { showError } from '@/api/show-error';
-import { playHaptic, showErrorToast, showToast, showUndoToast } from '@/components';
+import { openLink, playHaptic, showToast, showUndoToast } from '@/components';
 import { useDeleteTour, useUpdateTour } from '@/features/tours/queries';
 import type { Tour } from '@/features/tours/types';
 import { useServices } from '@/services/services';
@@ -33,7 +32,7 @@ export function useTourActions(tour: Tour) {
   }
 
   function openTour() {
-    openURL(tour.url).catch(() => showErrorToast("Couldn't open the link on this phone."));
+    openLink(tour.url);
   }
 
   function shareTour() {

@@ -25,7 +25,7 @@ export function useTourForm({ initialValues, editedTour, saveTour }: TourFormOpt
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { control, getValues, setValue, formState } = form;
-  const guard = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
+  const guard = useDiscardGuard(Object.values(formState.dirtyFields).includes(true));
   const lookup = useLinkLookup(useWatch({ control, name: 'url' }), editedTour);
 
   // A page title replaces only an empty title, or the title of the previous page.

@@ -1,17 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 
-import { DetailRow, IconButton, SectionHeader, showToast, Text } from '@/components';
+import { copyText, DetailRow, IconButton, SectionHeader, Text } from '@/components';
 import type { Tour } from '@/features/tours/types';
 import { formatDate, toCalendarDate } from '@/lib/dates';
 
 export function DetailsSection({ tour }: { tour: Tour }) {
   const addedOn = formatDate(toCalendarDate(tour.createdAt));
-
-  async function copyLink() {
-    await setStringAsync(tour.url);
-    showToast('Link copied');
-  }
 
   return (
     <View>
@@ -20,7 +14,12 @@ export function DetailsSection({ tour }: { tour: Tour }) {
         <Text preset="secondary" numberOfLines={2} className="flex-1 py-2">
           {tour.url}
         </Text>
-        <IconButton icon="copy-outline" label="Copy link" variant="plain" onPress={copyLink} />
+        <IconButton
+          icon="copy-outline"
+          label="Copy link"
+          variant="plain"
+          onPress={() => copyText(tour.url, 'Link copied')}
+        />
       </View>
       <DetailRow label="Gallery" value={tour.inGallery && !tour.isArchived ? 'Shown' : 'Hidden'} />
       <DetailRow

@@ -9,9 +9,10 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ActionBar, IconButton, Text, Thumbnail, usePullToRefresh } from '@/components';
 import { colors, radii } from '@/theme/tokens';
 
-const IMAGE_HEIGHT = 210;
-const PLACEHOLDER_HEIGHT = 170;
+const HERO_HEIGHT = 210;
 const TOOLBAR_HEIGHT = 60;
+/** The height of the picture that shows between the toolbar and the content. */
+const UNCOVERED_HEIGHT = HERO_HEIGHT - TOOLBAR_HEIGHT - radii.sheet;
 
 /** Darkens the top of the image, so that the light status bar is readable on any picture. */
 function StatusBarScrim({ height }: { height: number }) {
@@ -25,6 +26,24 @@ function StatusBarScrim({ height }: { height: number }) {
       </Defs>
       <Rect width="100%" height="100%" fill="url(#scrim)" />
     </Svg>
+  );
+}
+
+function HeroImage({ url }: { url: string | null }) {
+  const insets = useSafeAreaInsets();
+  const height = insets.top + HERO_HEIGHT;
+
+  if (url === null) {
+    return (
+      <View className="justify-end bg-primary-tint" style={{ height, paddingBottom: radii.sheet }}>
+        <Thumbnail url={null} width="100%" height={UNCOVERED_HEIGHT} />
+      </View>
+    );
+  }
+  return (
+    <Thumbnail url={url} width="100%" height={height} radius={0}>
+      <StatusBarScrim height={insets.top + TOOLBAR_HEIGHT} />
+    </Thumbnail>
   );
 }
 
@@ -51,8 +70,6 @@ export function HeroLayout({
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const heroHeight = imageUrl === null ? PLACEHOLDER_HEIGHT : IMAGE_HEIGHT;
-  const collapseOffset = heroHeight - radii.sheet - TOOLBAR_HEIGHT;
 
   return (
     <View className="flex-1 bg-background">
@@ -60,14 +77,12 @@ export function HeroLayout({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
+        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > UNCOVERED_HEIGHT)}
         refreshControl={
           refreshProps && <RefreshControl {...refreshProps} progressViewOffset={insets.top} />
         }
       >
-        <Thumbnail url={imageUrl} width="100%" height={insets.top + heroHeight} radius={0}>
-          {imageUrl !== null && <StatusBarScrim height={insets.top + TOOLBAR_HEIGHT} />}
-        </Thumbnail>
+        <HeroImage url={imageUrl} />
         <View
           className="gap-5 rounded-t-sheet bg-background p-gutter"
           style={{ marginTop: -radii.sheet }}

@@ -51,7 +51,8 @@ export function EditTourForm({ tour, onEditTour }: EditTourFormProps) {
     navigation.goBack();
   }
 
-  const isSaveDisabled = isOffline || tour.isReadOnly;
+  const saveState = { disabled: isOffline || tour.isReadOnly, isLoading: tourForm.isSubmitting };
+  const isSaveAndNextPrimary = nextTour !== undefined && tour.termEndDate === null;
 
   return (
     <TourFormLayout
@@ -61,22 +62,22 @@ export function EditTourForm({ tour, onEditTour }: EditTourFormProps) {
       editedTour={tour}
       footer={
         <>
+          <Button
+            {...saveState}
+            label="Save tour"
+            variant={isSaveAndNextPrimary ? 'secondary' : 'primary'}
+            className="flex-auto"
+            onPress={() => tourForm.submitForm(closeForm)}
+          />
           {nextTour && (
             <Button
+              {...saveState}
               label="Save and next"
-              variant="secondary"
-              className="flex-1"
-              disabled={isSaveDisabled || tourForm.isSubmitting}
+              variant={isSaveAndNextPrimary ? 'primary' : 'secondary'}
+              className="flex-auto"
               onPress={() => tourForm.submitForm(() => onEditTour(nextTour.id))}
             />
           )}
-          <Button
-            label="Save tour"
-            className="flex-1"
-            disabled={isSaveDisabled}
-            isLoading={tourForm.isSubmitting}
-            onPress={() => tourForm.submitForm(closeForm)}
-          />
         </>
       }
     />
