@@ -6,7 +6,7 @@ import { DEFAULT_SELECTION, type Selection } from './review';
 
 export type ImportState =
   | { status: 'running'; tourCount: number }
-  | { status: 'done'; counts: ImportResult['counts'] }
+  | { status: 'done'; counts: ImportResult['counts']; isSeen: boolean }
   | { status: 'failed'; message: string };
 
 export const serverUrlItem = storage.defineItem<string>('local:serverUrl', {

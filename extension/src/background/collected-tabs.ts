@@ -4,36 +4,26 @@ import { sendMessage } from '../messaging';
 import { hostFilterItem, importStateItem, selectionItem, tabIdsItem } from '../storage';
 import { addLinks, updateLinks } from './link-store';
 
-async function setTabCollected(tabId: number, isCollected: boolean): Promise<void> {
-  await navigator.locks.request('tab-ids', async () => {
-    const otherTabIds = (await tabIdsItem.getValue()).filter((id) => id !== tabId);
-    await tabIdsItem.setValue(isCollected ? [...otherTabIds, tabId] : otherTabIds);
-  });
+/** Stores the tab's links and watches it for more. Returns false when the browser refuses that. */
+async function runCollector(tabId: number): Promise<boolean> {
+  const filter = await hostFilterItem.getValue();
+  // This fails for a closed or navigating tab, a browser page, or a site outside `activeTab`.
+  const links = await browser.scripting
+    .executeScript({ target: { tabId }, files: ['/collector.js'] })
+    .then(() => sendMessage('startCollector', filter, tabId))
+    .catch(() => null);
+  if (links) await addLinks(links);
+  return links !== null;
 }
 
-/** Returns false for a closed tab, a browser page, or a site that `activeTab` does not cover. */
-async function injectCollector(tabId: number): Promise<boolean> {
-  try {
-    await browser.scripting.executeScript({ target: { tabId }, files: ['/collector.js'] });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** Stores the tab's links and keeps watching it. Returns false when the browser refuses that. */
 export async function collectTab(tabId: number): Promise<boolean> {
-  const isInjected = await injectCollector(tabId);
-  await setTabCollected(tabId, isInjected);
-  if (isInjected) {
-    await addLinks(await sendMessage('startCollector', await hostFilterItem.getValue(), tabId));
-  }
-  return isInjected;
+  await tabIdsItem.setValue([...new Set([...(await tabIdsItem.getValue()), tabId])]);
+  return runCollector(tabId);
 }
 
 /** A page load ends the collector, but `activeTab` lasts while the tab stays on the same origin. */
 export async function resumeTab(tabId: number): Promise<boolean> {
-  return (await tabIdsItem.getValue()).includes(tabId) && collectTab(tabId);
+  return (await tabIdsItem.getValue()).includes(tabId) && runCollector(tabId);
 }
 
 export async function setPlatformDomains(platformDomains: string[]): Promise<void> {
@@ -44,7 +34,7 @@ export async function setPickedHostnames(pickedHostnames: string[]): Promise<voi
   const filter = { ...(await hostFilterItem.getValue()), pickedHostnames };
   await hostFilterItem.setValue(filter);
   await updateLinks((links) => links.filter((link) => matchesHostFilter(link.hostname, filter)));
-  await Promise.all((await tabIdsItem.getValue()).map(collectTab));
+  await Promise.all((await tabIdsItem.getValue()).map(runCollector));
 }
 
 export async function clearCollection(): Promise<void> {

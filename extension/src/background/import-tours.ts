@@ -8,8 +8,14 @@ export async function importTours(links: ImportLink[]): Promise<void> {
   try {
     const api = await loadApi();
     const { counts } = await api.importLinks(links);
-    await importStateItem.setValue({ status: 'done', counts });
+    await importStateItem.setValue({ status: 'done', counts, isSeen: false });
   } catch (error) {
     await importStateItem.setValue({ status: 'failed', message: getErrorMessage(error) });
   }
+}
+
+/** A summary waits until the user has seen it once. After that the popup opens on the list. */
+export async function dismissSeenSummary(): Promise<void> {
+  const state = await importStateItem.getValue();
+  if (state?.status === 'done' && state.isSeen) await importStateItem.removeValue();
 }

@@ -7,7 +7,7 @@ import {
   setPickedHostnames,
   setPlatformDomains,
 } from '../background/collected-tabs';
-import { importTours } from '../background/import-tours';
+import { dismissSeenSummary, importTours } from '../background/import-tours';
 import { addLinks, identifyLinks } from '../background/link-store';
 import { onMessage } from '../messaging';
 
@@ -22,6 +22,7 @@ export default defineBackground(() => {
   void browser.action.setBadgeBackgroundColor({ color: BADGE_COLOR });
 
   onMessage('collectTab', async ({ data: { tabId, platformDomains } }) => {
+    await dismissSeenSummary();
     await setPlatformDomains(platformDomains);
     const isCollected = await collectTab(tabId);
     await identifyLinks();
@@ -38,7 +39,8 @@ export default defineBackground(() => {
   onMessage('importTours', ({ data }) => importTours(data));
   onMessage('clearCollection', clearCollection);
 
+  // 'loading' counts too: a page full of embeds can take long to reach 'complete'.
   browser.tabs.onUpdated.addListener(async (tabId, { status }) => {
-    if (status === 'complete' && (await resumeTab(tabId))) identifyLinksInBackground();
+    if (status && (await resumeTab(tabId))) identifyLinksInBackground();
   });
 });

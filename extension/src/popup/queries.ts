@@ -4,11 +4,14 @@ import { browser } from 'wxt/browser';
 import { createApi } from '../api';
 import type { CollectedTour } from '../collection';
 import { sendMessage } from '../messaging';
-import { serverUrlItem, tokenItem } from '../storage';
+import { importStateItem, serverUrlItem, tokenItem } from '../storage';
 import { loadApi } from '../stored-api';
 import { getBrowserName } from './browser-name';
+import { useDebouncedValue } from './use-debounced-value';
 
 const PAGE_STATUS_INTERVAL_MS = 500;
+/** Keeps a page that is still loading rows within the server's rate limit for previews. */
+const PREVIEW_DELAY_MS = 500;
 
 export function usePairMutation() {
   return useMutation({
@@ -71,7 +74,8 @@ export function useScrollMutation(tabId: number | null) {
 }
 
 /** Returns the tours with their preview, since the two are matched by index. */
-export function usePreviewQuery(tours: CollectedTour[]) {
+export function usePreviewQuery(latestTours: CollectedTour[]) {
+  const tours = useDebouncedValue(latestTours, PREVIEW_DELAY_MS);
   const toursKey = useMemo(() => JSON.stringify(tours), [tours]);
   return useQuery({
     queryKey: ['preview', toursKey],
@@ -81,6 +85,11 @@ export function usePreviewQuery(tours: CollectedTour[]) {
     },
     placeholderData: keepPreviousData,
   });
+}
+
+export async function markSummarySeen(): Promise<void> {
+  const state = await importStateItem.getValue();
+  if (state?.status === 'done') await importStateItem.setValue({ ...state, isSeen: true });
 }
 
 export async function clearCollectionAndClose(): Promise<void> {

@@ -74,7 +74,8 @@
 }
 
 .status-panel > .muted {
-  max-width: 324px;
+  max-width: 340px;
+  text-wrap: balance;
 }
 .status-panel > .card {
   width: 100%;

@@ -1,10 +1,11 @@
+import { useEffect } from 'react';
 import { IoCheckmark, IoCloudUploadOutline } from 'react-icons/io5';
 import type { ImportResult } from '../../api';
 import { importStateItem } from '../../storage';
 import { Button } from '../components/buttons';
 import { ProgressBar, StatusPanel } from '../components/status-panel';
 import { formatCount } from '../format-count';
-import { clearCollectionAndClose } from '../queries';
+import { clearCollectionAndClose, markSummarySeen } from '../queries';
 
 export function ImportProgressView({ tourCount }: { tourCount: number }) {
   return (
@@ -19,6 +20,10 @@ export function ImportProgressView({ tourCount }: { tourCount: number }) {
 }
 
 export function ImportSummaryView({ counts }: { counts: ImportResult['counts'] }) {
+  useEffect(() => {
+    void markSummarySeen();
+  }, []);
+
   const skippedGroups = [
     { label: 'Already in your studio', count: counts.existing + counts.updated + counts.duplicate },
     { label: 'Over your plan’s limit', count: counts.overLimit },
@@ -30,7 +35,7 @@ export function ImportSummaryView({ counts }: { counts: ImportResult['counts'] }
       icon={IoCheckmark}
       tone={counts.new > 0 ? 'success' : 'neutral'}
       title={counts.new > 0 ? `${formatCount(counts.new, 'tour')} imported` : 'Nothing was added'}
-      message="In the app, new tours show as “Needs term date”."
+      message="New tours show “Needs term date” in the app."
       actions={
         <>
           <Button variant="secondary" onClick={() => importStateItem.removeValue()}>

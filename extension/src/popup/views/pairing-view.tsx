@@ -55,6 +55,7 @@ export function PairingView({ savedServerUrl }: { savedServerUrl: string }) {
         <ol className="steps">
           <li>On your phone, open Panokeep’s Settings.</li>
           <li>Choose Browser extension and get a code.</li>
+          <li>Enter the code here.</li>
         </ol>
         <Field
           label="Pairing code"

@@ -63,7 +63,7 @@ export function ReviewView({ tours, isCollectionFull, importError, onScanMore }:
           <Notice tone="warning">{describeCapacity(remainingCapacity)}</Notice>
         )}
         {isCollectionFull && (
-          <Notice tone="warning">The list is full. Import these, then scan again.</Notice>
+          <Notice tone="warning">The list is full. Import these before you open more pages.</Notice>
         )}
         <TourList
           rows={rows}
