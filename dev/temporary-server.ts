@@ -54,5 +54,5 @@ export async function startTemporaryServer({ hasDemo }: { hasDemo: boolean }) {
     await stop();
     throw error;
   }
-  return { url, stop };
+  return { url, databaseUrl, stop };
 }

@@ -38,7 +38,7 @@ function isSelected(feature: string, scenario?: string): boolean {
 function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-background-networking', '--disable-component-update'],
+    args: ['--disable-background-networking', '--disable-component-update', '--disable-gpu'],
   });
 }
 

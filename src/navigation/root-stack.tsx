@@ -18,6 +18,7 @@ import { GalleryToursScreen } from '@/features/gallery/screens/gallery-tours-scr
 import { ImportScreen } from '@/features/import/screens/import-screen';
 import { ForecastScreen } from '@/features/invoicing/screens/forecast-screen';
 import { MembersScreen } from '@/features/members/screens/members-screen';
+import { useEntitlementSync } from '@/features/plans/queries';
 import { PlansScreen } from '@/features/plans/screens/plans-screen';
 import { DeleteAccountScreen } from '@/features/settings/screens/delete-account-screen';
 import { PrivacyScreen } from '@/features/settings/screens/privacy-screen';
@@ -40,15 +41,16 @@ const Tabs = createBottomTabNavigator({
   },
 });
 
-function PushNotificationListener({ children }: { children: ReactNode }) {
+function BackgroundSync({ children }: { children: ReactNode }) {
   usePushNotifications();
+  useEntitlementSync();
   return children;
 }
 
 /** A screen without `linking` is linked by its name in kebab case, as in panokeep://lead-times. */
 export const RootStack = createStackNavigator({
   initialRouteName: 'Tabs',
-  layout: ({ children }) => <PushNotificationListener>{children}</PushNotificationListener>,
+  layout: ({ children }) => <BackgroundSync>{children}</BackgroundSync>,
   screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
   screens: {
     Tabs,

@@ -33,7 +33,7 @@ function Tab({
       aria-label={name}
       aria-selected={isSelected}
       onPress={onPress}
-      className="flex-1 items-center gap-0.5 pt-2.5"
+      className="flex-1 items-center gap-0.5 pt-2"
     >
       <Icon name={TAB_ICONS[name] ?? 'ellipse-outline'} size={24} color={color} />
       <Text

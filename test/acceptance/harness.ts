@@ -30,6 +30,7 @@ export function setUpServer({ hasDemo = false } = {}) {
     /** Makes requests without a session, as to the `/dev` routes. Resolves to the response body. */
     http: null,
     url: null,
+    databaseUrl: null,
 
     async createIdToken(email) {
       return (await server.http.post('/dev/id-tokens', { email })).idToken;
@@ -89,6 +90,7 @@ export function setUpServer({ hasDemo = false } = {}) {
   beforeAll(async () => {
     temporaryServer = await startTemporaryServer({ hasDemo });
     server.url = temporaryServer.url;
+    server.databaseUrl = temporaryServer.databaseUrl;
     server.http = createHttpClient(server.url);
   }, SERVER_START_TIMEOUT_MS);
   afterEach(() => server.setClock(null));

@@ -12,9 +12,8 @@ jest.mock('expo-localization', () => ({
 
 const INVITE = { id: 'invite-1', studioName: 'Atlas', ownerName: 'Ana Ruiz', refusalReason: null };
 
-function createNewUserServer({ invites = [], ...state } = {}) {
+function createNewUserServer(state) {
   const server = createFakeServer({ me: buildMe({ role: null, studioId: null }), ...state });
-  server.on('get', '/me/invites', () => ({ items: invites }));
   server.on('post', '/me/invites/{id}/accept', () => {
     server.state.me = buildMe({ role: 'member' });
     return server.state.studio;
@@ -97,7 +96,7 @@ describe('Studio set-up', () => {
 
 describe('Joining a studio', () => {
   it('joins the inviting studio', async () => {
-    await renderApp({ server: createNewUserServer({ invites: [INVITE] }) });
+    await renderApp({ server: createNewUserServer({ receivedInvites: [INVITE] }) });
 
     await press('Join Atlas');
 
@@ -106,7 +105,9 @@ describe('Joining a studio', () => {
 
   it('joins the selected one of several studios', async () => {
     const invites = [INVITE, { ...INVITE, id: 'invite-2', studioName: 'Voss' }];
-    const { server } = await renderApp({ server: createNewUserServer({ invites }) });
+    const { server } = await renderApp({
+      server: createNewUserServer({ receivedInvites: invites }),
+    });
 
     await press(/Voss/, 'radio');
     await press('Join Voss');
@@ -116,7 +117,7 @@ describe('Joining a studio', () => {
   });
 
   it('lets an invited user set up their own studio', async () => {
-    await renderApp({ server: createNewUserServer({ invites: [INVITE] }) });
+    await renderApp({ server: createNewUserServer({ receivedInvites: [INVITE] }) });
 
     await press('Create my own studio instead');
 
@@ -126,7 +127,7 @@ describe('Joining a studio', () => {
   it('explains an invite that cannot be accepted', async () => {
     const invites = [{ ...INVITE, refusalReason: 'Its plan has ended.' }];
 
-    await renderApp({ server: createNewUserServer({ invites }) });
+    await renderApp({ server: createNewUserServer({ receivedInvites: invites }) });
 
     expect(await screen.findByText('Its plan has ended.')).toBeOnTheScreen();
   });

@@ -10,7 +10,7 @@ export function SignInArt() {
   return (
     <View
       aria-hidden
-      className="max-h-[290px] min-h-[200px] w-full max-w-[326px] grow items-center self-center"
+      className="max-h-[290px] min-h-[184px] w-full max-w-[326px] grow items-center self-center"
     >
       <Illustration name="cafe" style={{ ...BACK_CARD_STYLE, width: '72%', opacity: 0.6 }} />
       <Illustration name="villa" style={{ ...BACK_CARD_STYLE, width: '86%', top: 26 }} />

@@ -21,7 +21,7 @@ function SlugMessage({ slug, availability }: { slug: string; availability: SlugA
     case 'checking':
       return <FieldMessage tone="neutral" message="Checking the address…" />;
     case 'unknown':
-      return <FieldMessage tone="neutral" message="3 to 30 lowercase letters, digits or hyphens" />;
+      return <FieldMessage tone="neutral" message="Lowercase letters, digits and hyphens" />;
   }
 }
 

@@ -17,7 +17,7 @@ export function SignInScreen() {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <StatusBar style="light" />
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-gutter py-4">
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-gutter pt-4">
         <View className="flex-row items-center gap-2 py-2">
           <Logo size={36} />
           <Text preset="title" color="surface">
