@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { useIsOffline } from '@/api/connectivity';
-import { getErrorMessage, isApiError } from '@/api/errors';
-import { showFormError } from '@/api/show-error';
+import { getErrorMessage } from '@/api/errors';
 import { Button, Notice, OfflineBanner, playHaptic, Sheet, showToast } from '@/components';
 import { formatCount } from '@/lib/pluralize';
 
@@ -12,15 +11,12 @@ import { BulkEditFields } from './bulk-edit-fields';
 import {
   type BulkEditValues,
   createBulkEditSchema,
+  getFieldErrors,
   getSharedCurrency,
   toBulkChanges,
   UNCHANGED_VALUES,
 } from './bulk-edit-values';
 import type { BulkSheetProps } from './bulk-sheet-props';
-
-function hasFieldErrors(error: unknown): boolean {
-  return isApiError(error) && error.problem.errors !== undefined;
-}
 
 export function BulkEditSheet({ tours, isOpen, onClose, onDone }: BulkSheetProps) {
   const isOffline = useIsOffline();
@@ -43,7 +39,9 @@ export function BulkEditSheet({ tours, isOpen, onClose, onDone }: BulkSheetProps
           onDone();
         },
         onError: (saveError) => {
-          if (hasFieldErrors(saveError)) showFormError(saveError, form);
+          for (const { field, message } of getFieldErrors(saveError)) {
+            form.setError(field, { message });
+          }
         },
       },
     );
@@ -69,7 +67,9 @@ export function BulkEditSheet({ tours, isOpen, onClose, onDone }: BulkSheetProps
         <Notice message={`${formatCount(readOnlyCount, 'read-only tour')} will not change.`} />
       )}
       <BulkEditFields control={form.control} sharedCurrency={getSharedCurrency(editableTours)} />
-      {error && !hasFieldErrors(error) && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {error && getFieldErrors(error).length === 0 && (
+        <Notice tone="danger" message={getErrorMessage(error)} />
+      )}
     </Sheet>
   );
 }

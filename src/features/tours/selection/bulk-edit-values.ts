@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isApiError } from '@/api/errors';
 import { tourFormSchema } from '@/features/tour-form/form-values';
 
 import type { BulkTourChanges, InvoiceStatus, Tour } from '../types';
@@ -52,4 +53,13 @@ export function toBulkChanges(values: BulkEditValues): BulkTourChanges {
     invoiceStatus: values.invoiceStatus === NO_CHANGE ? undefined : values.invoiceStatus,
     inGallery: values.gallery === NO_CHANGE ? undefined : values.gallery === 'show',
   };
+}
+
+/** Returns the server's errors for this form's fields, which the request nests in `changes`. */
+export function getFieldErrors(error: unknown): { field: keyof BulkEditValues; message: string }[] {
+  const errors = (isApiError(error) && error.problem.errors) || [];
+  return errors.flatMap(({ field, message }) => {
+    const name = bulkEditSchema.keyof().safeParse(field.replace('changes.', ''));
+    return name.success ? { field: name.data, message } : [];
+  });
 }
