@@ -16,6 +16,17 @@ import { createScenarioContext, openPhonePage, type PhoneWidth } from './scenari
 
 const PREVIEW_PORT = '8081';
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+// The omnibox popups cost about 2 s of CPU a page. The others would use the network.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'MediaRouter',
+  'DialMediaRouteProvider',
+  'OptimizationHints',
+  'Translate',
+  'AutofillServerCommunication',
+];
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 
 const { values: options, positionals: filters } = parseArgs({
@@ -38,7 +49,12 @@ function isSelected(feature: string, scenario?: string): boolean {
 function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-gpu'],
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   });
 }
 
