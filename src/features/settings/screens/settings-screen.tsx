@@ -3,6 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useMe, useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { OfflineBanner, ScrollScreen, TabHeader } from '@/components';
+import {
+  NotificationNotice,
+  ReminderSettingsRows,
+} from '@/features/alerts/components/reminder-settings';
 import { ReceivedInviteNotices } from '@/features/members/components/received-invite-notices';
 import { DowngradeNotice } from '@/features/plans/components/downgrade-notice';
 import { PlanCard } from '@/features/plans/components/plan-card';
@@ -29,7 +33,11 @@ export function SettingsScreen() {
       {isOffline && <OfflineBanner />}
       <PlanCard />
       <DowngradeNotice />
+      <NotificationNotice />
       <ReceivedInviteNotices />
+      <SettingsSection title="Reminders">
+        <ReminderSettingsRows />
+      </SettingsSection>
       <SettingsSection title="Studio">
         <StudioRows />
       </SettingsSection>
