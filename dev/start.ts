@@ -2,15 +2,14 @@
 import concurrently from 'concurrently';
 import { lanNetworkSync } from 'lan-network';
 
-const EXPO_PORT = 8081;
-
 const apiPort = process.env.PORT || '4000';
+const expoPort = process.env.RCT_METRO_PORT || '8081';
 const { address: lanAddress } = lanNetworkSync();
 // A phone loads thumbnails and galleries from this address, so it cannot be localhost.
 const publicBaseUrl = process.env.PUBLIC_BASE_URL || `http://${lanAddress}:${apiPort}`;
 
-console.log(`Browser preview: http://localhost:${EXPO_PORT}`);
-console.log(`Expo Go:         exp://${lanAddress}:${EXPO_PORT}`);
+console.log(`Browser preview: http://localhost:${expoPort}`);
+console.log(`Expo Go:         exp://${lanAddress}:${expoPort}`);
 
 const { result } = concurrently(
   [
@@ -19,7 +18,7 @@ const { result } = concurrently(
       env: { PORT: apiPort, PUBLIC_BASE_URL: publicBaseUrl },
     },
     {
-      command: `expo start dev --go --port ${EXPO_PORT}`,
+      command: `expo start dev --go --port ${expoPort}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   ],
