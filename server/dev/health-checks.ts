@@ -7,9 +7,8 @@ import { defineRoute, type Route } from '../src/http/route.ts';
 import { checkTour } from '../src/modules/health-checks/run-checks.ts';
 import { storeChecks } from '../src/modules/health-checks/store-checks.ts';
 import { matchPaidStudios } from '../src/modules/plans/plans.ts';
+import { deliverAllAlerts } from './deliver-all-alerts.ts';
 import { URL_BEHAVIORS, type FakeFetcher } from './fake-fetcher.ts';
-
-export { seedMonitoring } from './demo/monitoring.ts';
 
 /** Takes no lease, so it neither waits for the background worker nor leaves a tour to it. */
 async function checkAllTours(dependencies: Dependencies): Promise<number> {
@@ -34,6 +33,7 @@ export function createHealthCheckDevRoutes(fetcher: FakeFetcher): Route[] {
       response: z.object({ checkCount: z.int() }),
       async handle({ dependencies }) {
         const checkCount = await checkAllTours(dependencies);
+        await deliverAllAlerts(dependencies);
         return { checkCount };
       },
     }),

@@ -1,4 +1,5 @@
-import { pipeline } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import type { Dispatcher } from 'undici';
 import { createMetadataParser, type PageMetadata } from './page-metadata.ts';
@@ -52,25 +53,25 @@ export async function readImage(response: Response): Promise<Buffer | null> {
 }
 
 /** Returns false when the decoded body exceeds `maxBytes`, breaks off or cannot be decoded. */
-async function readBody(
+function readBody(
   response: Response,
   maxBytes: number,
   onChunk: (chunk: Buffer) => void,
 ): Promise<boolean> {
-  // The pipeline's errors surface in the iteration below.
-  const chunks: AsyncIterable<Buffer> =
+  // The pipeline's errors also reach `finished`, through the stream that it returns.
+  const body: Readable =
     getHeader(response, 'content-encoding')?.toLowerCase() === 'gzip'
       ? pipeline(response.body, createGunzip(), () => undefined)
       : response.body;
   let byteCount = 0;
-  try {
-    for await (const chunk of chunks) {
-      byteCount += chunk.length;
-      if (byteCount > maxBytes) return false;
-      onChunk(chunk);
-    }
-    return true;
-  } catch {
-    return false;
-  }
+  // Async iteration would copy the chunks in order to join them.
+  body.on('data', (chunk: Buffer) => {
+    byteCount += chunk.length;
+    if (byteCount > maxBytes) body.destroy();
+    else onChunk(chunk);
+  });
+  return finished(body).then(
+    () => byteCount <= maxBytes,
+    () => false,
+  );
 }

@@ -8,7 +8,7 @@ import { matchPaidStudios } from '../plans/plans.ts';
 import type { CompletedCheck } from './health-state.ts';
 import { storeChecks } from './store-checks.ts';
 
-const MAX_CONCURRENT_CHECKS = 200;
+const MAX_CONCURRENT_CHECKS = 120;
 /** Shorter than a tour's own retry delay, so that one link cannot keep its host paused. */
 const MAX_HOST_PAUSE_MS = 10 * MINUTE_MS;
 

@@ -9,8 +9,6 @@ import { addMilliseconds, MINUTE_MS } from '../../lib/clock.ts';
 export const LEASE_MS = 5 * MINUTE_MS;
 const STORE_INTERVAL_MS = 500;
 const DRAIN_TIMEOUT_MS = 20_000;
-/** A host's batch covers this much of its rate limit, so "Check now" never queues for long. */
-const HOST_BATCH_SECONDS = 1.5;
 const MAX_HOST_BATCH_SHARE = 0.2;
 
 export const tourHost = sql<string>`split_part(${tours.url}, '/', 3)`;
@@ -42,8 +40,9 @@ export async function processDueTours<Result>(
   job: TourJob<Result>,
   abortSignal?: AbortSignal,
 ): Promise<void> {
+  // One second of the host's rate limit, so that "Check now" never queues for long behind a batch.
   const hostBatchSize = Math.min(
-    Math.ceil(dependencies.fetcher.requestsPerSecondPerHost * HOST_BATCH_SECONDS),
+    Math.ceil(dependencies.fetcher.requestsPerSecondPerHost),
     Math.ceil(job.maxConcurrency * MAX_HOST_BATCH_SHARE),
   );
   const activeTours = new Map<ClaimedTour, Promise<unknown>>();
