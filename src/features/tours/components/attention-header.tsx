@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { ChipRow, IconButton, SearchBar, TabHeader } from '@/components';
+import { AlertsButton } from '@/features/alerts/components/alerts-button';
 import { SummaryCard } from '@/features/invoicing/components/summary-card';
 import { formatCount, formatNumber, pluralize } from '@/lib/pluralize';
 
@@ -36,6 +37,7 @@ export function AttentionHeader({ list, isSelecting, onStartSelection }: Attenti
               {hasTours && !isOffline && (
                 <IconButton icon="checkmark-done" label="Select tours" onPress={onStartSelection} />
               )}
+              <AlertsButton />
             </>
           }
         />
