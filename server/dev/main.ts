@@ -5,7 +5,7 @@ import { migrateDatabase } from '../src/db/migrate.ts';
 import { createLogger } from '../src/lib/logger.ts';
 import { createFetcher } from '../src/outbound/fetcher.ts';
 import { startServer } from '../src/server.ts';
-import { createDevConfig, isOffline } from './config.ts';
+import { createDevConfig } from './config.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { DEMO_ACCOUNTS } from './demo/accounts.ts';
 import { seedDemoIfEmpty } from './demo/seed.ts';
@@ -19,9 +19,10 @@ async function main() {
   const pool = createPool(config.DATABASE_URL, logger);
   await migrateDatabase(pool);
 
-  const realFetcher = isOffline
-    ? undefined
-    : createFetcher({ requestsPerSecondPerHost: config.HOST_REQUESTS_PER_SECOND });
+  const realFetcher =
+    process.env.DEV_OFFLINE === '1'
+      ? undefined
+      : createFetcher({ requestsPerSecondPerHost: config.HOST_REQUESTS_PER_SECOND });
   const db = createDatabase(pool);
   const dependencies = createFakeDependencies({ config, db, logger, realFetcher });
   if (process.env.DEV_SEED !== '0') await seedDemoIfEmpty(dependencies);

@@ -2,12 +2,12 @@ import { DEMO_EMAILS } from '../demo-emails';
 import type { Scenarios } from '../scenario';
 
 export const scenarios: Scenarios = {
-  async pro({ signIn, capture, press, fill, goOffline }) {
+  async pro({ page, signIn, capture, press, fill, goOffline }) {
     await signIn(DEMO_EMAILS.pro, '/clients');
     await capture('list');
-    await fill('Search clients', 'zzz');
+    await page.getByLabel('Search clients').fill('zzz');
     await capture('no-results');
-    await fill('Search clients', '');
+    await page.getByLabel('Search clients').fill('');
     await press(/^Oakline Realty, 5 tours/);
     await capture('detail');
     await press('Delete client');

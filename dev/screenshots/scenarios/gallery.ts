@@ -2,7 +2,7 @@ import { DEMO_EMAILS } from '../demo-emails';
 import type { Scenarios } from '../scenario';
 
 export const scenarios: Scenarios = {
-  async published({ signIn, capture, press, fill, scroll, goOffline }) {
+  async published({ page, signIn, capture, press, fill, scroll, goOffline }) {
     await signIn(DEMO_EMAILS.pro, '/gallery');
     await capture('published');
     await press('Show QR code');
@@ -21,9 +21,9 @@ export const scenarios: Scenarios = {
     await press('Dismiss');
     await press('Choose tours');
     await capture('choose-tours');
-    await fill('Search your tours', 'zzz');
+    await page.getByLabel('Search your tours').fill('zzz');
     await capture('no-results');
-    await fill('Search your tours', 'juniper caf');
+    await page.getByLabel('Search your tours').fill('juniper caf');
     await press('Juniper Café', 'checkbox');
     await press('Done');
     await scroll(-2000);

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { Avatar, Button, Card, DetailRow, Text } from '@/components';
-import { copyText } from '@/components/copy-text';
 import type { Tour } from '@/features/tours/types';
 import { useAddTour } from '@/features/tours/use-add-tour';
 import { formatShortDate } from '@/lib/dates';
@@ -42,16 +41,8 @@ export function ClientOverview({ client, tours }: { client: Client; tours: Tour[
         <Figure label="Per year" value={formatTotals(getYearlyTotals(tours)) || NO_VALUE} />
       </Card>
       <View className="-mt-3">
-        {email && (
-          <DetailRow
-            label="E-mail"
-            value={email}
-            onPress={() => copyText(email, 'Address copied')}
-          />
-        )}
-        {phone && (
-          <DetailRow label="Phone" value={phone} onPress={() => copyText(phone, 'Number copied')} />
-        )}
+        {email && <DetailRow label="E-mail" value={email} />}
+        {phone && <DetailRow label="Phone" value={phone} />}
         {notes && <DetailRow label="Notes" value={notes} />}
       </View>
     </View>
