@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { ApiClient } from '@/api/client';
-import { showActionToast, showToast } from '@/components';
+import { showActionToast } from '@/components';
 import type { PushGateway, PushHandler, PushPermission } from '@/services/push-gateway';
 
 import { createDevApi } from './dev-api';
@@ -41,7 +41,6 @@ export function createFakePushGateway(api: ApiClient): PushGateway {
     },
     async openSettings() {
       await http.put('/push-permission', { permission: 'granted' });
-      showToast('Notifications are allowed');
     },
     onReceive(handler) {
       // A poll fails while the server restarts. The next one fetches the same pushes.

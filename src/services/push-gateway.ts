@@ -34,8 +34,8 @@ export type PushGateway = {
 
 // Android reports "denied" before the first prompt too. The stored token shows that it was made.
 async function getPermission(): Promise<PushPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
   return canAskAgain && !(await AsyncStorage.getItem(TOKEN_KEY)) ? 'undetermined' : 'denied';
 }
 
@@ -47,10 +47,10 @@ async function register(): Promise<string | null> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { granted } = await Notifications.requestPermissionsAsync();
+  const { status } = await Notifications.requestPermissionsAsync();
   const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomUUID();
   await AsyncStorage.setItem(TOKEN_KEY, token);
-  if (!granted) return null;
+  if (status !== 'granted') return null;
 
   await BackgroundTask.registerTaskAsync(TASK_NAME, {
     minimumInterval: BACKGROUND_INTERVAL_MINUTES,

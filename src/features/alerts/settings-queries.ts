@@ -1,21 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { STUDIO_QUERY_KEY, useStudio } from '@/api/account';
+import { useStudio } from '@/api/account';
 import { PERSISTED_QUERY_OPTIONS } from '@/api/cache-persister';
 import { useApi } from '@/api/use-api';
 
 const EMAIL_ALERTS_KEY = ['email-alerts'];
 const CALENDAR_FEED_KEY = ['calendar-feed'];
-
-export function useSaveLeadDays() {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (reminderLeadDays: number[]) =>
-      api.patch('/studio', { body: { reminderLeadDays } }),
-    onSuccess: (studio) => queryClient.setQueryData(STUDIO_QUERY_KEY, studio),
-  });
-}
 
 export function useEmailAlerts() {
   const api = useApi();

@@ -6,7 +6,7 @@ import type { CalendarDate } from '@/lib/dates';
 import { formatAlertTime } from '../alert-sections';
 import type { Alert } from '../queries';
 
-export const ALERT_ICONS = {
+const ALERT_ICONS = {
   expiry: { name: 'alarm-outline', tone: 'warning' },
   offline: { name: 'cloud-offline-outline', tone: 'danger' },
 } as const;

@@ -28,7 +28,7 @@ export function CalendarLinkActions() {
     <View>
       <SectionHeader
         title="Keep it private"
-        subtitle="Anyone with the link can see your tours, clients and end dates."
+        subtitle="Anyone with the link sees your tours and clients."
         className="pb-1"
       />
       <SettingsRow

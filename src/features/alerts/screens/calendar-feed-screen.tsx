@@ -14,12 +14,25 @@ import {
   Skeleton,
   SkeletonList,
 } from '@/components';
+import { FactList, type Fact } from '@/features/settings/components/fact-list';
 
 import { CalendarLinkActions } from '../components/calendar-link-actions';
 import { CalendarLinkCard } from '../components/calendar-link-card';
-import { InfoRow } from '../components/info-row';
 import { LockedAlerts } from '../components/locked-alerts';
 import { useCalendarFeed, useCreateCalendarFeed } from '../settings-queries';
+
+const SUBSCRIPTION_STEPS: Fact[] = [
+  {
+    icon: 'logo-apple',
+    title: 'Apple Calendar',
+    text: 'Add the link as a subscribed calendar, and choose to keep its alerts.',
+  },
+  {
+    icon: 'globe-outline',
+    title: 'Google Calendar or Outlook',
+    text: 'On a computer, add a calendar from a web address. These may use their own alarms, and can take a day to update.',
+  },
+];
 
 export function CalendarFeedScreen() {
   const { data: studio } = useStudio();
@@ -79,16 +92,7 @@ function ActiveFeed({ url }: { url: string }) {
       <CalendarLinkCard url={url} />
       <View>
         <SectionHeader title="How to subscribe" />
-        <InfoRow
-          icon={{ name: 'logo-apple' }}
-          title="Apple Calendar"
-          description="Add the link as a subscription, and keep its alerts on."
-        />
-        <InfoRow
-          icon={{ name: 'globe-outline' }}
-          title="Google Calendar or Outlook"
-          description="On a computer, add a calendar from a web address. These may use their own alarms, and can take a day to update."
-        />
+        <FactList facts={SUBSCRIPTION_STEPS} tone="neutral" />
       </View>
       <CalendarLinkActions />
     </>

@@ -16,11 +16,30 @@ import {
   SkeletonList,
   SwitchRow,
 } from '@/components';
+import { FactList, type Fact } from '@/features/settings/components/fact-list';
 
-import { ALERT_ICONS } from '../components/alert-row';
-import { InfoRow } from '../components/info-row';
 import { LockedAlerts } from '../components/locked-alerts';
 import { useEmailAlerts, useSetEmailAlerts } from '../settings-queries';
+
+const EMAIL_FACTS: Fact[] = [
+  {
+    icon: 'alarm-outline',
+    tone: 'warning',
+    title: 'Renewals',
+    text: 'At each lead time, with the client to invoice.',
+  },
+  {
+    icon: 'cloud-offline-outline',
+    tone: 'danger',
+    title: 'Offline tours',
+    text: 'Once for each outage, with its cause.',
+  },
+  {
+    icon: 'layers-outline',
+    title: 'A quiet inbox',
+    text: 'Alerts that arrive together share one e-mail.',
+  },
+];
 
 export function EmailAlertsScreen() {
   const { data: studio } = useStudio();
@@ -51,7 +70,7 @@ function EmailAlertsContent() {
       <EmptyState
         icon="mail-outline"
         title="E-mail alerts are unavailable"
-        message="This Panokeep server is not set up to send e-mail. Notifications and the calendar feed still work."
+        message="This server is not set up to send mail. Notifications and the calendar feed still work."
         action={{
           label: 'Use the calendar feed',
           onPress: () => navigation.navigate('CalendarFeed'),
@@ -85,21 +104,7 @@ function EmailAlertsSettings({ isEnabled }: { isEnabled: boolean }) {
           subtitle="Your phone can delay notifications while the app is closed. E-mail does not wait."
           className="pb-1"
         />
-        <InfoRow
-          icon={ALERT_ICONS.expiry}
-          title="Renewals"
-          description="On each lead day, with the client to invoice."
-        />
-        <InfoRow
-          icon={ALERT_ICONS.offline}
-          title="Offline tours"
-          description="Once for each outage, with its cause."
-        />
-        <InfoRow
-          icon={{ name: 'layers-outline', tone: 'primary' }}
-          title="One message at a time"
-          description="Alerts that arrive together share one e-mail."
-        />
+        <FactList facts={EMAIL_FACTS} tone="primary" />
       </View>
     </>
   );

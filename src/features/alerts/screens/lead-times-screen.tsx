@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useStudio, type Studio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
+import { showError } from '@/api/show-error';
 import {
   Button,
   DiscardSheet,
@@ -19,10 +20,11 @@ import {
   TextField,
   useDiscardGuard,
 } from '@/components';
+import { useUpdateStudio } from '@/features/settings/queries';
+import { formatTimeZone } from '@/features/settings/time-zones';
 
 import { LockedAlertsScreen } from '../components/locked-alerts';
 import { formatLead, MAX_LEAD_COUNT } from '../lead-days';
-import { useSaveLeadDays } from '../settings-queries';
 import { useLeadTimesForm } from '../use-lead-times-form';
 
 const TITLE = 'Lead times';
@@ -38,7 +40,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
   const isOffline = useIsOffline();
   const form = useLeadTimesForm(studio.reminderLeadDays);
   const guard = useDiscardGuard(form.isDirty);
-  const saveLeadDays = useSaveLeadDays();
+  const updateStudio = useUpdateStudio();
   const isDisabled = isOffline || studio.isReadOnly;
 
   function finishSave() {
@@ -49,8 +51,9 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
   }
 
   function save() {
-    const leadDays = form.addCustomLead();
-    if (leadDays) saveLeadDays.mutate(leadDays, { onSuccess: finishSave });
+    const reminderLeadDays = form.addCustomLead();
+    if (!reminderLeadDays) return;
+    updateStudio.mutate({ reminderLeadDays }, { onSuccess: finishSave, onError: showError });
   }
 
   return (
@@ -65,7 +68,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
         <Button
           label="Save lead times"
           className="flex-1"
-          isLoading={saveLeadDays.isPending}
+          isLoading={updateStudio.isPending}
           disabled={isDisabled || !form.isDirty}
           onPress={save}
         />
@@ -92,7 +95,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
       <FieldGroup>
         <TextField
           label="Another number of days"
-          placeholder="45"
+          placeholder="0 to 365"
           keyboardType="number-pad"
           returnKeyType="done"
           value={form.customText}
@@ -113,7 +116,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
         <Notice message="With no lead time, you get no renewal reminders." />
       ) : (
         <Text preset="secondary" color="text-muted">
-          {`Reminders go out from 9:00 AM in your studio's time zone, ${studio.timeZone.replaceAll('_', ' ')}.`}
+          {`Reminders go out from 9:00 AM in your studio's time zone (${formatTimeZone(studio.timeZone)}).`}
         </Text>
       )}
       <DiscardSheet guard={guard} />
