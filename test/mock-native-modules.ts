@@ -29,3 +29,11 @@ jest.mock('expo-linking', () => ({
 
 // @react-navigation/stack triggers a deprecation notice on import, in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => undefined }));
+
+jest.mock('expo-clipboard', () => ({
+  __esModule: true,
+  getStringAsync: jest.fn(async () => ''),
+  getUrlAsync: jest.fn(async () => null),
+  hasUrlAsync: jest.fn(async () => false),
+  setStringAsync: jest.fn(async () => true),
+}));

@@ -22,6 +22,7 @@ export { ActionBar } from './layout/action-bar';
 export { ScreenHeader, SectionHeader, TabHeader } from './layout/headers';
 export { Screen, ScrollScreen } from './layout/screen';
 export { useBottomClearance, useListProps, usePullToRefresh } from './layout/scrolling';
+export { useIsNarrow } from './layout/use-is-narrow';
 export { Logo } from './logo';
 export { openLink } from './open-link';
 export type { Option } from './option';

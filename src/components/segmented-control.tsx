@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
             <View
               style={isSelected ? shadows.card : undefined}
               className={clsx(
-                'grow items-center justify-center rounded-field border px-1.5',
+                'grow items-center justify-center rounded-field border px-0.5',
                 isSelected ? 'border-skeleton bg-surface' : 'border-transparent',
               )}
             >

@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { fillField, getCurrentRoute, press } from '../render-app';
 import { setUpServer } from './harness';
 
-jest.mock('expo-clipboard');
-
 const server = setUpServer();
 
 it('3. Duplicate URL', async () => {

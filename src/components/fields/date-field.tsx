@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { formatDate } from '@/lib/dates';
 import { useServices } from '@/services/services';
 
+import { useIsNarrow } from '../layout/use-is-narrow';
 import type { FieldProps } from './field-cell';
 import { PressableField } from './pressable-field';
 
@@ -15,13 +16,14 @@ export interface DateFieldProps extends FieldProps {
 
 export function DateField({ value, onChange, placeholder = 'No date', ...props }: DateFieldProps) {
   const { DatePicker } = useServices();
+  const isNarrow = useIsNarrow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
       <PressableField
         {...props}
-        icon="calendar-outline"
+        icon={isNarrow && value ? null : 'calendar-outline'}
         value={value ? formatDate(value) : null}
         placeholder={placeholder}
         onPress={() => setIsPickerOpen(true)}

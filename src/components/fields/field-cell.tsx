@@ -55,19 +55,20 @@ export function FieldCell({ label, error, trailing, children, ...state }: FieldC
 export interface ValueCellProps extends FieldProps {
   value: string | null;
   placeholder?: string;
-  icon?: IconName;
+  /** Null leaves the whole width to the value. */
+  icon?: IconName | null;
 }
 
 /** A cell whose value is chosen in a picker. */
 export function ValueCell({ value, placeholder, icon = 'chevron-down', ...props }: ValueCellProps) {
-  const trailing = (
+  const trailing = icon && (
     <View className="pl-1 pr-3">
       <Icon name={icon} size={18} color="text-muted" />
     </View>
   );
   return (
     <FieldCell {...props} trailing={trailing}>
-      <Text preset="value" color={value === null ? 'text-muted' : 'text'} numberOfLines={1}>
+      <Text preset="value" color={value === null ? 'text-muted' : 'text'} numberOfLines={2}>
         {value ?? placeholder ?? 'Choose'}
       </Text>
     </FieldCell>

@@ -17,7 +17,7 @@ import { TermLengthField } from '@/features/tour-form/components/term-length-fie
 import { getFieldErrorMessage } from '@/features/tour-form/field-error';
 import { getRenewalPrice } from '@/features/tours/price';
 import { useRenewTour } from '@/features/tours/renewal-queries';
-import type { Tour } from '@/features/tours/types';
+import type { InvoiceStatus, Tour } from '@/features/tours/types';
 import { formatDate, type CalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 
@@ -53,17 +53,16 @@ function DateChange({ previousEnd, newEnd }: DateChangeProps) {
   );
 }
 
-interface RenewFormProps {
+interface RenewSheetProps {
   tour: Tour;
+  isOpen: boolean;
   onClose: () => void;
 }
 
-function RenewForm({ tour: latestTour, onClose }: RenewFormProps) {
-  // Keep the tour that the user saw, so that a teammate's renewal conflicts and is not repeated.
-  const [tour] = useState(latestTour);
+export function RenewSheet({ tour, isOpen, onClose }: RenewSheetProps) {
   const [termMonthsText, setTermMonthsText] = useState('');
-  const [invoiceStatus, setInvoiceStatus] = useState(tour.renewalInvoiceStatus);
-  const { mutate: renewTour, isPending, error } = useRenewTour({ isErrorHandled: true });
+  const [chosenStatus, setChosenStatus] = useState<InvoiceStatus | null>(null);
+  const { mutate: renewTour, isPending, error, reset } = useRenewTour({ isErrorHandled: true });
 
   const previousEnd = tour.termEndDate;
   if (previousEnd === null) return null;
@@ -71,32 +70,59 @@ function RenewForm({ tour: latestTour, onClose }: RenewFormProps) {
   const termMonths = tour.termMonths === null ? Number(termMonthsText) : undefined;
   const newEnd =
     termMonths === undefined ? tour.nextTermEndDate : getRenewedEndDate(tour, termMonths);
+  const invoiceStatus = chosenStatus ?? tour.renewalInvoiceStatus;
   const price = getRenewalPrice(tour);
   const termMonthsError = getFieldErrorMessage(error, 'termMonths');
 
+  function closeSheet() {
+    setChosenStatus(null);
+    reset();
+    onClose();
+  }
+
+  const confirmButton = (
+    <Button
+      label="Confirm renewal"
+      disabled={newEnd === null}
+      isLoading={isPending}
+      onPress={() =>
+        renewTour(
+          { tourId: tour.id, previousEnd, termMonths, invoiceStatus },
+          { onSuccess: closeSheet },
+        )
+      }
+    />
+  );
+
   return (
-    <>
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title="Mark renewed"
+      subtitle={tour.title}
+      footer={confirmButton}
+    >
       <DateChange previousEnd={previousEnd} newEnd={newEnd} />
       {tour.termMonths === null && (
         <FieldGroup>
           <TermLengthField
             value={termMonthsText}
             onChange={setTermMonthsText}
-            placeholder="How many months is it renewed for?"
+            placeholder="How many months?"
             error={termMonthsError}
           />
         </FieldGroup>
       )}
       <View className="gap-2">
         <SectionHeader
-          title="Invoice for this renewal"
+          title="Renewal invoice"
           action={price && <Text preset="section">{formatMoney(price)}</Text>}
         />
         <SegmentedControl
-          label="Invoice for this renewal"
+          label="Renewal invoice"
           options={RENEWAL_STATUS_OPTIONS}
           value={invoiceStatus}
-          onChange={setInvoiceStatus}
+          onChange={setChosenStatus}
         />
       </View>
       <FieldMessage
@@ -104,25 +130,6 @@ function RenewForm({ tour: latestTour, onClose }: RenewFormProps) {
         message={`Nothing changes at ${tour.hostName}. Extend the hosting there too.`}
       />
       {error && !termMonthsError && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        label="Confirm renewal"
-        disabled={newEnd === null}
-        isLoading={isPending}
-        onPress={() =>
-          renewTour(
-            { tourId: tour.id, previousEnd, termMonths, invoiceStatus },
-            { onSuccess: onClose },
-          )
-        }
-      />
-    </>
-  );
-}
-
-export function RenewSheet({ isOpen, tour, onClose }: RenewFormProps & { isOpen: boolean }) {
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Mark renewed" subtitle={tour.title}>
-      <RenewForm tour={tour} onClose={onClose} />
     </Sheet>
   );
 }

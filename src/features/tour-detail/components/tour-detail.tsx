@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useIsOffline } from '@/api/connectivity';
 import {
-  Button,
   IconButton,
   MenuSheet,
   Notice,
@@ -22,6 +21,7 @@ import type { Tour } from '@/features/tours/types';
 import { useTourActions } from '../use-tour-actions';
 import { ArchiveSheet } from './archive-sheet';
 import { DeleteSheet } from './delete-sheet';
+import { DetailFooter } from './detail-footer';
 import { DetailsSection } from './details-section';
 import { HeroLayout } from './hero-layout';
 import { InvoiceSection } from './invoice-section';
@@ -37,6 +37,8 @@ export function TourDetail({ tour }: { tour: Tour }) {
   const isOffline = useIsOffline();
   const actions = useTourActions(tour);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  // Fixed when the sheet opens, so that a teammate's renewal conflicts instead of being repeated.
+  const [tourToRenew, setTourToRenew] = useState(tour);
   const isEditDisabled = isOffline || tour.isReadOnly;
 
   const closeSheet = () => setOpenSheet(null);
@@ -64,12 +66,17 @@ export function TourDetail({ tour }: { tour: Tour }) {
     },
   ];
 
+  function openRenewSheet() {
+    setTourToRenew(tour);
+    setOpenSheet('renew');
+  }
+
   function getMainAction(): Action {
     if (tour.isArchived) return { ...restoreAction, label: 'Restore' };
     if (tour.termEndDate === null) {
       return { icon: 'calendar-outline', label: 'Set term date', onPress: actions.editTour };
     }
-    return { icon: 'refresh-outline', label: 'Mark renewed', onPress: () => setOpenSheet('renew') };
+    return { icon: 'refresh-outline', label: 'Mark renewed', onPress: openRenewSheet };
   }
 
   return (
@@ -101,21 +108,14 @@ export function TourDetail({ tour }: { tour: Tour }) {
         </>
       }
       footer={
-        <>
-          <Button
-            label="Open tour"
-            icon="open-outline"
-            variant="secondary"
-            className="shrink grow"
-            onPress={actions.openTour}
-          />
-          <Button
-            {...getMainAction()}
-            className="shrink grow-[3]"
-            disabled={isEditDisabled}
-            isLoading={actions.isUpdating}
-          />
-        </>
+        <DetailFooter
+          mainAction={{
+            ...getMainAction(),
+            disabled: isEditDisabled,
+            isLoading: actions.isUpdating,
+          }}
+          onOpenTour={actions.openTour}
+        />
       }
     >
       <View className="gap-3.5">
@@ -153,7 +153,7 @@ export function TourDetail({ tour }: { tour: Tour }) {
         title={tour.title}
         items={menuItems}
       />
-      <RenewSheet tour={tour} isOpen={openSheet === 'renew'} onClose={closeSheet} />
+      <RenewSheet tour={tourToRenew} isOpen={openSheet === 'renew'} onClose={closeSheet} />
       <ArchiveSheet
         tour={tour}
         isOpen={openSheet === 'archive'}

@@ -7,8 +7,6 @@ import { buildTour, buildUnsettledRenewal, getDateInDays } from '../../../../tes
 import { setAirplaneMode } from '../../../../test/network';
 import { fillField, getCurrentRoute, press, renderApp } from '../../../../test/render-app';
 
-jest.mock('expo-clipboard');
-
 const TERM = { termEndDate: '2025-03-01', termMonths: 12, nextTermEndDate: '2026-03-01' };
 
 async function renderDetail(overrides, state) {
@@ -156,6 +154,20 @@ describe('renewal', () => {
     await press('Confirm renewal');
 
     await waitFor(() => expect(tour.termEndDate).toBe('2025-09-01'));
+  });
+
+  it("keeps the end date that the user saw when a teammate's renewal arrives", async () => {
+    const { server, tour } = await renderDetail(TERM);
+    await press('Mark renewed');
+
+    Object.assign(tour, { termEndDate: '2026-03-01', notes: 'Renewed by Sam' });
+    setAirplaneMode(true);
+    setAirplaneMode(false);
+    await screen.findByText('Renewed by Sam');
+    await press('Confirm renewal');
+
+    const [request] = server.getRequests('post', '/tours/{id}/renewals');
+    expect(request.body.previousEnd).toBe('2025-03-01');
   });
 
   it('shows a conflict in the sheet', async () => {

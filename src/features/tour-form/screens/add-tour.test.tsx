@@ -11,8 +11,6 @@ import { buildTour } from '../../../../test/api/tour-factory';
 import { setAirplaneMode } from '../../../../test/network';
 import { fillField, getCurrentRoute, press, renderApp } from '../../../../test/render-app';
 
-jest.mock('expo-clipboard');
-
 const TOUR_URL = 'https://tours.example/smith-loft';
 
 beforeEach(() => copyToClipboard(''));

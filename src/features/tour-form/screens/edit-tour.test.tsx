@@ -5,8 +5,6 @@ import { buildTour } from '../../../../test/api/tour-factory';
 import { setAirplaneMode } from '../../../../test/network';
 import { fillField, getCurrentRoute, press, renderApp } from '../../../../test/render-app';
 
-jest.mock('expo-clipboard');
-
 async function renderForm(tour, otherTours = []) {
   const server = createFakeServer({ tours: [tour, ...otherTours] });
   await renderApp({ server, route: ['TourForm', { tourId: tour.id }] });
