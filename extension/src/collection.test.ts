@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listTours, mergeLinks } from './collection';
+import { isCollectionFull, listTours, mergeLinks } from './collection';
 
 function createLink(text, urlKey, titleCandidates = []) {
   return { text, hostname: 'tours.example', titleCandidates, urlKey };
@@ -24,6 +24,17 @@ describe('mergeLinks', () => {
     const pageLinks = Array.from({ length: 10_001 }, (_, index) => createLink(`link-${index}`));
 
     expect(mergeLinks([], pageLinks)).toHaveLength(10_000);
+  });
+
+  it('is full sooner when the links are very long', () => {
+    const pageLinks = Array.from({ length: 2000 }, (_, index) =>
+      createLink(String(index).padEnd(2000, 'x')),
+    );
+
+    const links = mergeLinks([], pageLinks);
+
+    expect(links).toHaveLength(1000);
+    expect(isCollectionFull(links)).toBe(true);
   });
 });
 

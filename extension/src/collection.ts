@@ -1,7 +1,9 @@
 import type { PageLink } from './links';
 
 /** The server's limit for one import. */
-export const MAX_LINK_COUNT = 10_000;
+const MAX_LINK_COUNT = 10_000;
+/** Keeps a list of very long links within the 10 MB of session storage. */
+const MAX_CHARACTER_COUNT = 4_000_000;
 /** Text that this many tours share, such as a button's label in any language, is not a title. */
 const SHARED_TEXT_TOUR_COUNT = 3;
 
@@ -16,13 +18,31 @@ export interface CollectedTour {
   title?: string;
 }
 
-/** Appends unseen links up to `MAX_LINK_COUNT`, and fills in the titles of known ones. */
+function getCharacterCount({ text, titleCandidates }: PageLink): number {
+  // The key can be as long as the link.
+  return 2 * text.length + titleCandidates.join('').length;
+}
+
+function sumCharacterCounts(links: PageLink[]): number {
+  return links.reduce((total, link) => total + getCharacterCount(link), 0);
+}
+
+export function isCollectionFull(links: CollectedLink[]): boolean {
+  return links.length >= MAX_LINK_COUNT || sumCharacterCounts(links) >= MAX_CHARACTER_COUNT;
+}
+
+/** Appends unseen links until the collection is full, and fills in the titles of known ones. */
 export function mergeLinks(links: CollectedLink[], pageLinks: PageLink[]): CollectedLink[] {
   const linksByText = new Map(links.map((link) => [link.text, link]));
+  let characterCount = sumCharacterCounts(links);
   for (const pageLink of pageLinks) {
     const link = linksByText.get(pageLink.text);
-    if (!link && linksByText.size < MAX_LINK_COUNT) linksByText.set(pageLink.text, pageLink);
-    if (link?.titleCandidates.length === 0) linksByText.set(link.text, { ...link, ...pageLink });
+    if (link?.titleCandidates.length === 0) {
+      linksByText.set(link.text, { ...link, ...pageLink });
+    } else if (!link && linksByText.size < MAX_LINK_COUNT && characterCount < MAX_CHARACTER_COUNT) {
+      linksByText.set(pageLink.text, pageLink);
+      characterCount += getCharacterCount(pageLink);
+    }
   }
   return [...linksByText.values()];
 }

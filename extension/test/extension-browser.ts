@@ -41,14 +41,18 @@ export async function launchExtensionBrowser() {
   }
 
   /** Playwright cannot drive the toolbar's popup, so the same page opens in a background tab. */
-  async function openPopup() {
-    await grantActiveTab();
+  async function openPopupTab() {
     const [popup] = await Promise.all([
       context.waitForEvent('page'),
       worker.evaluate(() => chrome.tabs.create({ url: 'popup.html', active: false })),
     ]);
     await popup.setViewportSize(POPUP_SIZE);
     return popup;
+  }
+
+  async function openPopup() {
+    await grantActiveTab();
+    return openPopupTab();
   }
 
   async function pair(serverUrl, code) {
@@ -62,6 +66,7 @@ export async function launchExtensionBrowser() {
     context,
     page,
     openPopup,
+    openPopupTab,
     pair,
     getBadgeText: () => worker.evaluate(() => chrome.action.getBadgeText({})),
   };

@@ -129,7 +129,7 @@ describe('the connection', () => {
     await popup.close();
     await (await heldRequest).continue();
 
-    const reopenedPopup = await browser.openPopup();
+    const reopenedPopup = await browser.openPopupTab();
     await expectHeading(reopenedPopup, '118 tours imported');
     await saveScreenshot(reopenedPopup, 'summary');
   });
@@ -237,7 +237,7 @@ describe('the review', () => {
 
     await popup.close();
 
-    const reopenedPopup = await browser.openPopup();
+    const reopenedPopup = await browser.openPopupTab();
     expect(await reopenedPopup.getByRole('button', { name: /^Import/ }).innerText()).toBe(
       'Import 2 tours',
     );

@@ -22,6 +22,8 @@ describe('link forms', () => {
     ['an embed script with a URL', `<script data-tour="${TOUR_URL}"></script>`],
     ['a sentence', `<p>Here is the loft: ${TOUR_URL}.</p>`],
     ['text without a scheme', '<p>my.matterport.com/show/?m=k3Vd8Qp2Lxa</p>'],
+    ['text split by a line break hint', `<p>${TOUR_URL.replace('k3Vd', 'k3Vd<wbr>')}</p>`],
+    ['text split by a framework', `<p>${TOUR_URL.replace('m=', 'm=<!-- -->')}</p>`],
     ['a share field', `<input readonly value="${TOUR_URL}">`],
     ['an embed code field', `<textarea><iframe src='${TOUR_URL}'></iframe></textarea>`],
     ['an http embed', `<iframe src="${TOUR_URL.replace('https', 'http')}"></iframe>`],

@@ -56,7 +56,7 @@ export function findLinks(root: Node, platformDomains: string[]): ScanResult {
         node instanceof Text &&
         node.parentElement?.matches(NON_CONTENT_SELECTOR) === false
       ) {
-        visitText(node.data, node.parentElement);
+        visitText(getTextRun(node), node.parentElement);
       }
     }
   }
@@ -104,6 +104,19 @@ function getEmbedScriptLink(element: Element, platformDomains: string[]): FoundL
 function isTextField(element: Element): element is HTMLInputElement | HTMLTextAreaElement {
   if (element instanceof HTMLInputElement) return ['text', 'url'].includes(element.type);
   return element instanceof HTMLTextAreaElement;
+}
+
+/** Frameworks and mail clients split one URL over adjacent text nodes, comments and <wbr> tags. */
+function getTextRun(textNode: Text): string {
+  const isInRun = (node: Node | null): node is Node =>
+    node instanceof CharacterData || node?.nodeName === 'WBR';
+  let firstNode: Node = textNode;
+  while (isInRun(firstNode.previousSibling)) firstNode = firstNode.previousSibling;
+  let text = '';
+  for (let node: Node | null = firstNode; isInRun(node); node = node.nextSibling) {
+    if (node instanceof Text) text += node.data;
+  }
+  return text;
 }
 
 function findTextLinks(text: string): { address: string; lineTitle: string | null }[] {

@@ -12,7 +12,7 @@ export default defineUnlistedScript(() => {
   globalThis.isCollectorLoaded = true;
 
   const collector = createCollector((links) => {
-    // Sending fails only after the extension was updated or removed.
+    // Sending fails once the extension has been updated or removed.
     sendMessage('addLinks', links).catch(collector.stop);
   });
   onMessage('startCollector', ({ data }) => collector.start(data));

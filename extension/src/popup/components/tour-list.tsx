@@ -20,6 +20,7 @@ interface TourListProps {
 
 export function TourList({ rows, onToggle }: TourListProps) {
   const scrollerRef = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- the popup does not use React Compiler
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scrollerRef.current,

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { IoLockClosedOutline, IoScanOutline, IoSearchOutline } from 'react-icons/io5';
-import { listTours, MAX_LINK_COUNT } from '../../collection';
+import { isCollectionFull, listTours } from '../../collection';
 import { importStateItem, linksItem } from '../../storage';
 import { Button } from '../components/buttons';
 import { ProgressBar, StatusPanel } from '../components/status-panel';
@@ -49,7 +49,7 @@ export function CollectionView({ tabId, onShowOtherSites }: CollectionViewProps)
     return (
       <ReviewView
         tours={tours}
-        isCollectionFull={links.length >= MAX_LINK_COUNT}
+        isCollectionFull={isCollectionFull(links)}
         importError={importState?.message ?? null}
         onScanMore={tabId === null ? null : () => setScrolling(true)}
       />
