@@ -44,9 +44,15 @@ export const scenarios: Scenarios = {
       (await http.post('/dev/receipts', { plan: 'pro' })).data,
     );
     await signIn(email, '/settings');
-    await capture('settings');
+    await capture('downgraded-settings');
     await press('Members');
-    await capture('list');
+    await capture('downgraded');
+  },
+
+  async loading({ signIn, stallRequests, capture }) {
+    await stallRequests('/members');
+    await signIn(DEMO_EMAILS.teamOwner, PATH);
+    await capture('loading');
   },
 
   async error({ signIn, failRequests, capture }) {

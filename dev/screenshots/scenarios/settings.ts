@@ -39,17 +39,17 @@ export const scenarios: Scenarios = {
 
   async member({ signIn, press, capture }) {
     await signIn(DEMO_EMAILS.teamMember, PATH);
-    await capture('settings');
+    await capture('member');
     await press('Name and address');
-    await capture('studio');
+    await capture('member-studio');
     await press('Back');
     await press('Delete account');
-    await capture('delete-account');
+    await capture('member-deletion');
   },
 
   async deletion({ signIn, press, capture }) {
     await signIn(DEMO_EMAILS.teamOwner, '/delete-account');
-    await capture('owner');
+    await capture('owner-deletion');
     await press('Delete my account');
     await capture('confirmation');
   },

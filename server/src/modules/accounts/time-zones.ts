@@ -14,10 +14,15 @@ export const timeZoneSchema = z
 
 let timeZones: z.infer<typeof timeZoneSchema>[] | undefined;
 
-/** From west to east. The app cannot list them itself: Hermes has no Intl.supportedValuesOf. */
+function getCityName(timeZoneName: string): string {
+  return timeZoneName.slice(timeZoneName.lastIndexOf('/') + 1);
+}
+
+/** By city name. The app cannot list them itself: Hermes has no Intl.supportedValuesOf. */
 export function listTimeZones() {
   timeZones ??= getTimeZones({ includeUtc: true })
     .filter(({ name }) => isTimeZone(name))
+    .sort((first, second) => getCityName(first.name).localeCompare(getCityName(second.name)))
     .map(({ name, group, alternativeName, countryName, mainCities }) => ({
       name,
       aliases: group,

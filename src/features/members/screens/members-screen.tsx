@@ -5,6 +5,7 @@ import { useMe, useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/errors';
 import {
+  EmptyState,
   ErrorState,
   LockedNotice,
   LockedState,
@@ -14,7 +15,6 @@ import {
   ScrollScreen,
   SectionHeader,
   SkeletonList,
-  Text,
 } from '@/components';
 
 import { InviteButton } from '../components/invite-button';
@@ -75,10 +75,11 @@ function TeamList({ team }: { team: Team }) {
         ))}
       </View>
       {isAlone && (
-        <Text color="text-muted">
-          It’s just you so far. Invite a shooter or coordinator to share your tours, clients and
-          alerts.
-        </Text>
+        <EmptyState
+          icon="people-outline"
+          title="It’s just you so far"
+          message="Invite a shooter or coordinator to share your tours, clients and alerts."
+        />
       )}
       {team.invites.length > 0 && (
         <View>

@@ -16,7 +16,7 @@ export function DowngradeNotice() {
   return (
     <Notice
       icon="time-outline"
-      title={expiry ? `Paid plan ended ${expiry}` : 'Over the plan’s limits'}
+      title={expiry ? `Paid plan ended ${expiry}` : 'The plan has changed'}
       message={`Nothing was deleted. ${readOnlyMessage || 'Reminders and link checks are paused.'}`}
     />
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useStudio, type Studio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { Button, Notice, playHaptic, showErrorToast, showToast, Text } from '@/components';
+import { PurchaseError } from '@/services/billing';
 
 import { createPlanRequestUrl } from '../plan-choice';
 import {
@@ -37,6 +38,13 @@ function describeReturnToFree(studio: Studio): string {
     : 'You return to Free when your plan ends. Nothing is deleted.';
 }
 
+function PurchaseErrorNotice({ error }: { error: Error }) {
+  const isCancelled = error instanceof PurchaseError && error.reason === 'cancelled';
+  return (
+    <Notice tone={isCancelled ? 'neutral' : 'danger'} message={describePurchaseError(error)} />
+  );
+}
+
 function PurchaseButton({ limits }: { limits: PlanLimits }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -55,7 +63,7 @@ function PurchaseButton({ limits }: { limits: PlanLimits }) {
 
   return (
     <>
-      {purchase.error && <Notice tone="danger" message={describePurchaseError(purchase.error)} />}
+      {purchase.error && <PurchaseErrorNotice error={purchase.error} />}
       {excess !== '' && <Caption text={`On ${name}, ${excess} will be read-only.`} />}
       <Button
         label={`Continue with ${name}`}

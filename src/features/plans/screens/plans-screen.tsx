@@ -11,15 +11,14 @@ import {
   OfflineBanner,
   ScreenHeader,
   ScrollScreen,
-  Skeleton,
   TextButton,
 } from '@/components';
 import type { PlanId } from '@/services/billing';
-import { radii } from '@/theme/tokens';
 
 import { DowngradeNotice } from '../components/downgrade-notice';
 import { PlanAction } from '../components/plan-action';
 import { PlanOption } from '../components/plan-option';
+import { PlansSkeleton } from '../components/plans-skeleton';
 import { suggestPlan } from '../plan-choice';
 import { formatPrice, formatTourUsage } from '../plan-labels';
 import { usePlanCatalog, useRestorePurchases } from '../queries';
@@ -35,16 +34,6 @@ function RestoreButton() {
       isLoading={restore.isPending}
       onPress={restore.mutate}
     />
-  );
-}
-
-function PlansSkeleton() {
-  return (
-    <View accessible aria-label="Loading" className="gap-5 pt-2">
-      <Skeleton height={154} radius={radii.card} />
-      <Skeleton height={180} radius={radii.card} />
-      <Skeleton height={154} radius={radii.card} />
-    </View>
   );
 }
 

@@ -56,7 +56,7 @@ export function DeleteAccountScreen() {
         action={{ label: 'Export', onPress: () => navigation.navigate('Export') }}
       />
       <View>
-        <SectionHeader title="What goes" />
+        <SectionHeader title={isOwner ? 'What goes' : 'What goes and what stays'} />
         <FactList facts={listDeletionFacts(me, studio)} tone="danger" />
       </View>
       <ConfirmSheet
