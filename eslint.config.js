@@ -25,7 +25,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    // Without disableScc, the rule also parses the imported packages, which takes minutes.
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
   },
   {
     files: ['**/*.{ts,tsx}'],
