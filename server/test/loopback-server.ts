@@ -43,3 +43,16 @@ export function createLoopbackFetcher(port: number, options: FetcherOptions = {}
   onTestFinished(() => fetcher.close());
   return fetcher;
 }
+
+export const PAGE =
+  '<head><title>Smith loft</title><meta property="og:image" content="/a.jpg"></head>';
+
+export function respondWith(status, headers = {}, body = PAGE) {
+  return (_request, response) => response.writeHead(status, headers).end(body);
+}
+
+/** Starts a server with `listener` and requests its path /0 with the real fetcher. */
+export async function fetchPageFrom(listener, { certificate, ...options } = {}) {
+  const { url, port } = await startHttpsServer(listener, certificate);
+  return createLoopbackFetcher(port, options).fetchPage(`${url}/0`);
+}

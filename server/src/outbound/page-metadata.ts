@@ -7,7 +7,7 @@ export interface PageMetadata {
 
 export interface MetadataParser {
   /** Ignores input once the document's head has ended. */
-  write(chunk: Uint8Array): void;
+  write: (chunk: Uint8Array) => void;
   isHeadComplete(): boolean;
   getMetadata(): PageMetadata;
 }

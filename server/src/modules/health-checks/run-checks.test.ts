@@ -193,6 +193,21 @@ describe('concurrency', () => {
     await run;
   });
 
+  it('leases no more tours of a host than its rate limit allows in a second', async () => {
+    await insertTours(await createOwner(), 20);
+    const controller = new AbortController();
+    const { fetchPage } = context.fetcher;
+    context.fetcher.requestsPerSecondPerHost = 5;
+    context.fetcher.fetchPage = (url) => {
+      controller.abort();
+      return fetchPage(url);
+    };
+
+    await runHealthChecks(context, controller.signal);
+
+    expect(await countChecks()).toBe(5);
+  });
+
   it('stores the request in progress and claims no more when it is stopped', async () => {
     const owner = await createOwner();
     const activeTour = await createTour(owner);

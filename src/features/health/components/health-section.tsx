@@ -53,6 +53,7 @@ function CheckNowButton({ tour }: { tour: Tour }) {
   return (
     <TextButton
       label="Check now"
+      className="-my-2.5"
       isLoading={checkTour.isPending}
       disabled={isOffline}
       onPress={() => checkTour.mutate(undefined, { onSuccess: showCheckOutcome })}
