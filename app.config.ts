@@ -3,7 +3,10 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#274b46';
 const APPLICATION_ID = 'app.panokeep';
 
-const { API_URL, PUBLIC_BASE_URL, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = process.env;
+const API_URL = process.env.API_URL;
+const PUBLIC_BASE_URL = process.env.PUBLIC_BASE_URL;
+const GOOGLE_WEB_CLIENT_ID = process.env.GOOGLE_WEB_CLIENT_ID;
+const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
 
 // An EAS build without these would install and then fail to start.
 if (process.env.EAS_BUILD && !(API_URL && GOOGLE_WEB_CLIENT_ID && GOOGLE_IOS_CLIENT_ID)) {

@@ -25,8 +25,13 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
-    // Without disableScc, the rule also parses the imported packages, which takes minutes.
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
+    rules: {
+      // Without disableScc, the rule also parses the imported packages, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      // TypeScript checks the members of imports.
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
