@@ -72,7 +72,7 @@ export function formatDateTime(instant: Instant, today: CalendarDate): string {
   return `${formatRelativeDay(toCalendarDate(instant), today)}, ${formatTime(instant)}`;
 }
 
-export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
   const daysAgo = getDaysBetween(date, today);
   if (daysAgo === 0) return 'Today';
   return daysAgo === 1 ? 'Yesterday' : formatShortDate(date, today);

@@ -8,7 +8,7 @@ export const scenarios: Scenarios = {
     await signIn(DEMO_EMAILS.pro);
     await press(/^To invoice \d/);
     await capture('to-invoice');
-    for (const pageNumber of [2, 3, 4]) {
+    for (const pageNumber of [2, 3]) {
       await scroll(680);
       await capture(`to-invoice-${pageNumber}`);
     }

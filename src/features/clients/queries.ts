@@ -19,7 +19,7 @@ type ClientChanges = RequestBody<'patch', '/clients/{id}'>;
 
 export const CLIENTS_KEY = ['clients'];
 
-function getClientsQueryOptions(api: ApiClient) {
+export function getClientsQueryOptions(api: ApiClient) {
   return queryOptions({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: CLIENTS_KEY,

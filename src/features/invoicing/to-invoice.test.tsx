@@ -70,6 +70,7 @@ describe('E-mail client', () => {
 
     await press(`E-mail client: ${CLIENT_NAME}`);
 
+    await screen.findByText(`Sent to ${CLIENT_NAME}?`);
     expect(services.shareText).toHaveBeenCalledWith({
       title: 'Hosting renewal for Smith loft',
       message: expect.stringContaining('Total: $120.00'),
@@ -82,6 +83,7 @@ describe('E-mail client', () => {
 
     await press(`E-mail client: ${CLIENT_NAME}`);
 
+    await screen.findByText(`Sent to ${CLIENT_NAME}?`);
     expect(services.shareText).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { showError } from '@/api/show-error';
 import { useSetInvoiceStatuses } from '@/features/tours/renewal-queries';
 import type { Tour } from '@/features/tours/types';
 
@@ -15,13 +15,16 @@ export function useChargeActions(group: ClientGroup, onEditTours: (tours: Tour[]
   const [openSheet, setOpenSheet] = useState<ChargeSheet | null>(null);
   const [lastAction, setLastAction] = useState<ChargeAction | null>(null);
   const setStatuses = useSetInvoiceStatuses();
-  const emailClient = useEmailClient(group);
+  const emailClient = useMutation({
+    mutationFn: useEmailClient(group),
+    onSuccess: () => setOpenSheet('markInvoiced'),
+  });
 
   function runAction(action: ChargeAction) {
     setLastAction(action);
     switch (action) {
       case 'emailClient':
-        return emailClient().then(() => setOpenSheet('markInvoiced'), showError);
+        return emailClient.mutate();
       case 'assignClient':
         return onEditTours([...new Set(group.charges.map((charge) => charge.tour))]);
       case 'markRenewed':
@@ -33,7 +36,7 @@ export function useChargeActions(group: ClientGroup, onEditTours: (tours: Tour[]
 
   return {
     runAction,
-    pendingAction: setStatuses.isPending ? lastAction : null,
+    pendingAction: setStatuses.isPending || emailClient.isPending ? lastAction : null,
     openSheet,
     setOpenSheet,
   };

@@ -1,7 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 
 import { useStudio } from '@/api/account';
-import { useClient } from '@/features/clients/queries';
+import { getClientsQueryOptions } from '@/features/clients/queries';
 import { getToday } from '@/lib/dates';
 import { useServices } from '@/services/services';
 
@@ -14,11 +15,13 @@ export function useEmailClient({
   clientName,
   charges,
 }: ClientGroup): () => Promise<void> {
-  const { shareText } = useServices();
+  const { api, shareText } = useServices();
   const studioName = useStudio().data.name;
-  const address = useClient(clientId).data?.email;
+  const queryClient = useQueryClient();
 
   return async () => {
+    const clients = await queryClient.fetchQuery(getClientsQueryOptions(api));
+    const address = clients.find((client) => client.id === clientId)?.email;
     const notice = createRenewalNotice({ charges, clientName, studioName, today: getToday() });
     const shareNotice = () => shareText({ title: notice.subject, message: notice.body });
     // openURL rejects when the phone has no mail app.

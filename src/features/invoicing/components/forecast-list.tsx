@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ChipRow, IconButton, Text, useListProps } from '@/components';
+import { useIsOffline } from '@/api/connectivity';
+import { ChipRow, IconButton, OfflineBanner, Text, useListProps } from '@/components';
 import { type CalendarDate, formatMonth } from '@/lib/dates';
 import { formatShortMoney } from '@/lib/money';
 import { formatCount } from '@/lib/pluralize';
@@ -25,11 +26,13 @@ export function ForecastList(props: ForecastListProps) {
   const [monthIndex, setMonthIndex] = useState(() =>
     months.findIndex(({ renewals }) => renewals.length > 0),
   );
+  const isOffline = useIsOffline();
   const listProps = useListProps(onRefresh);
   const month = months[monthIndex];
 
   const header = (
     <View className="gap-3">
+      {isOffline && <OfflineBanner message="These figures may be out of date." />}
       <View>
         <Text preset="display">{formatShortMoney(total)}</Text>
         <Text color="text-muted">
