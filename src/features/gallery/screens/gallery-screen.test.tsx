@@ -206,6 +206,7 @@ describe('choosing tours', () => {
     await press('Choose tours');
     await fillField('Search your tours', 'cafe');
     await press('Show all');
+    await press('Show tours');
 
     await waitFor(() =>
       expect(server.state.tours.map((tour) => tour.inGallery)).toEqual([true, false]),

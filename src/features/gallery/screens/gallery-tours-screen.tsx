@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '@/api/connectivity';
 import {
   Button,
+  ConfirmSheet,
   NoResults,
   OfflineBanner,
   OptionRow,
@@ -41,6 +42,7 @@ function getActiveToursByTitle(tours: Tour[]): Tour[] {
 export function GalleryToursScreen() {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const { data: allTours, refetch } = useTours();
   const listProps = useListProps(refetch);
   const isOffline = useIsOffline();
@@ -75,7 +77,7 @@ export function GalleryToursScreen() {
             <TextButton
               label={isAnyHidden ? 'Show all' : 'Hide all'}
               disabled={!canEdit}
-              onPress={() => setToursInGallery(editableMatches, isAnyHidden)}
+              onPress={() => setIsConfirmationOpen(true)}
             />
           )
         }
@@ -109,6 +111,21 @@ export function GalleryToursScreen() {
             onPress={() => setToursInGallery([tour], !tour.inGallery)}
           />
         )}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmationOpen}
+        onClose={() => setIsConfirmationOpen(false)}
+        title={`${isAnyHidden ? 'Show' : 'Hide'} ${formatCount(editableMatches.length, 'tour')}?`}
+        message={
+          isAnyHidden
+            ? 'While the gallery is published, anyone with its link can open them.'
+            : 'They leave the gallery and lose their places in its order.'
+        }
+        confirmLabel={isAnyHidden ? 'Show tours' : 'Hide tours'}
+        onConfirm={() => {
+          setIsConfirmationOpen(false);
+          setToursInGallery(editableMatches, isAnyHidden);
+        }}
       />
     </Screen>
   );
