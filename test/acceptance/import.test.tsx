@@ -7,7 +7,9 @@ const server = setUpServer();
 
 it('completes imported links from a spreadsheet with an ambiguous date', async () => {
   const owner = await server.createOwner();
-  await owner.post('/imports/links', { links: [{ url: 'https://tours.example/loft' }] });
+  await owner.post('/imports/links', {
+    links: [{ url: 'https://tours.example/loft', title: 'Smith loft' }],
+  });
   const { services } = await server.renderApp({ user: owner, route: ['Import'] });
   services.files.setPickedFile(
     'Renewals.csv',

@@ -2,8 +2,9 @@ import { DEMO_EMAILS } from '../demo-emails';
 import type { Scenarios } from '../scenario';
 
 export const scenarios: Scenarios = {
-  async export({ signIn, press, stallRequests, goOffline, capture }) {
+  async export({ page, signIn, press, stallRequests, goOffline, capture }) {
     await signIn(DEMO_EMAILS.pro, '/export');
+    await page.getByRole('button', { name: 'Share tours' }).waitFor();
     await capture('export');
     await stallRequests('/exports/tours');
     await press('Share tours');

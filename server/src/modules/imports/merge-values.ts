@@ -23,6 +23,12 @@ interface FieldRule {
   isEqual?: (storedText: string, rowText: string) => boolean;
 }
 
+const MONTHS_FORMAT = new Intl.NumberFormat('en', {
+  style: 'unit',
+  unit: 'month',
+  unitDisplay: 'long',
+});
+
 const FIELD_RULES: FieldRule[] = [
   { label: 'title', fields: ['title'], format: ({ title }) => title ?? null },
   {
@@ -39,7 +45,7 @@ const FIELD_RULES: FieldRule[] = [
   {
     label: 'term length',
     fields: ['termMonths'],
-    format: ({ termMonths }) => (termMonths ? `${termMonths} mo` : null),
+    format: ({ termMonths }) => (termMonths ? MONTHS_FORMAT.format(termMonths) : null),
   },
   {
     label: 'price',

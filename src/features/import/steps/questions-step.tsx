@@ -10,9 +10,13 @@ import { ImportOfflineBanner } from '../components/import-offline-banner';
 import type { Spreadsheet, SpreadsheetOptions, Upload } from '../types';
 
 const DATE_ORDER_DESCRIPTIONS = { day_first: 'Day, then month', month_first: 'Month, then day' };
-const SEPARATOR_DESCRIPTIONS = {
-  point: 'A point comes before the cents',
-  comma: 'A comma comes before the cents',
+const COMMA_DESCRIPTIONS = {
+  point: 'The comma separates thousands',
+  comma: 'The comma comes before the decimals',
+};
+const POINT_DESCRIPTIONS = {
+  point: 'The point comes before the decimals',
+  comma: 'The point separates thousands',
 };
 
 interface QuestionsStepProps {
@@ -21,9 +25,9 @@ interface QuestionsStepProps {
   onContinue: (upload: Upload) => void;
 }
 
-/** Shows `1.250` as `1.25` and `1250` as it is, so that neither choice repeats the ambiguity. */
+/** Shows `1.250` as `1.25`, so that the choice does not repeat the ambiguous spelling. */
 function formatAmount(amount: string): string {
-  return String(Number(amount));
+  return amount.replace(/(\.\d\d)0$/, '$1');
 }
 
 export function QuestionsStep({ spreadsheet, onChange, onContinue }: QuestionsStepProps) {
@@ -74,7 +78,9 @@ export function QuestionsStep({ spreadsheet, onChange, onContinue }: QuestionsSt
           title={`How much is ${decimalQuestion.example}?`}
           subtitle="Your answer applies to every price like it."
           choices={decimalQuestion.choices}
-          descriptions={SEPARATOR_DESCRIPTIONS}
+          descriptions={
+            /\d,\d/.test(decimalQuestion.example) ? COMMA_DESCRIPTIONS : POINT_DESCRIPTIONS
+          }
           formatValue={formatAmount}
           answer={options.decimalSeparator}
           onAnswer={(decimalSeparator) => setOptions({ decimalSeparator })}

@@ -52,7 +52,7 @@ export function SourceStep({ onPaste, onSpreadsheetRead }: SourceStepProps) {
         icon="grid-outline"
         title="Pick a spreadsheet"
         description={
-          picking.isPending ? 'Reading the file…' : 'CSV or Excel, with clients, dates and prices'
+          picking.isPending ? 'Reading the file…' : 'CSV or Excel, with dates and prices'
         }
         isLoading={picking.isPending}
         disabled={isDisabled}
@@ -70,7 +70,7 @@ export function SourceStep({ onPaste, onSpreadsheetRead }: SourceStepProps) {
       <SourceCard
         icon="desktop-outline"
         title="Use the browser extension"
-        description="Collect tours from your host’s dashboard"
+        description="Straight from your host’s dashboard"
         disabled={isDisabled}
         onPress={() => navigation.navigate('Extension')}
       />

@@ -1,12 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import {
   Button,
-  EmptyState,
+  FadeIn,
   IconCircle,
   Notice,
   ScreenHeader,
   ScrollScreen,
+  Text,
   TextButton,
 } from '@/components';
 import { formatCount } from '@/lib/pluralize';
@@ -32,22 +34,26 @@ export function SummaryStep({ report, onImportMore }: SummaryStepProps) {
       footer={<Button label="View tours" className="flex-1" onPress={showTours} />}
       contentClassName="gap-3"
     >
-      <EmptyState
-        art={<IconCircle name="checkmark" tone="success" size={72} />}
-        title={getSummaryTitle(report)}
-        message={
-          report.counts.new > 0
-            ? 'Pictures and missing titles arrive in the background.'
-            : 'Your list is up to date.'
-        }
-      />
+      <FadeIn>
+        <View className="items-center gap-1.5 pb-5 pt-6">
+          <IconCircle name="checkmark" tone="success" size={72} />
+          <Text role="heading" preset="tabTitle" className="pt-3 text-center">
+            {getSummaryTitle(report)}
+          </Text>
+          <Text color="text-muted" className="text-center">
+            {report.counts.new > 0
+              ? 'Pictures and missing titles follow shortly.'
+              : 'Your list is up to date.'}
+          </Text>
+        </View>
+      </FadeIn>
       <ReportFigures report={report} />
       {undatedCount > 0 && (
         <Notice
           tone="neutral"
           icon="calendar-outline"
           title={`${formatCount(undatedCount, 'tour')} without a term date`}
-          message="Select them in the list to set many dates at once, or import a spreadsheet of dates."
+          message="Select tours in the list to set many dates at once, or import a spreadsheet of dates."
         />
       )}
       <PlanNotices report={report} />

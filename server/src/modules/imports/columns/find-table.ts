@@ -1,4 +1,5 @@
 import { hasLink } from '../cells/links.ts';
+import { truncateText } from '../cells/text.ts';
 import {
   ImportFileError,
   isBlankCell,
@@ -7,7 +8,7 @@ import {
   type Sheet,
   type SheetRow,
 } from '../files/sheet.ts';
-import { countKnownHeaders, type Column } from './match-columns.ts';
+import { countKnownHeaders, MAX_HEADER_LENGTH, type Column } from './match-columns.ts';
 
 const SAMPLE_CELL_COUNT = 20;
 
@@ -33,7 +34,7 @@ export function findTable(sheets: Sheet[], sheetName: string | undefined): Table
 
   const columnCount = Math.max(0, ...sheet.rows.map(({ cells }) => cells.length));
   const columns = Array.from({ length: columnCount }, (_, columnIndex) => ({
-    header: headerRow?.cells[columnIndex]?.text ?? '',
+    header: truncateText(headerRow?.cells[columnIndex]?.text ?? '', MAX_HEADER_LENGTH),
     sampleCells: rows
       .flatMap(({ cells }) => cells[columnIndex] ?? [])
       .filter((cell) => !isBlankCell(cell))
@@ -54,9 +55,11 @@ function findHeaderIndex(leadingRows: SheetRow[]): number {
   const maxHeaderCount = Math.max(0, ...headerCounts);
   if (maxHeaderCount >= 2) return headerCounts.indexOf(maxHeaderCount);
 
-  // With few known names, the header is the nearest row with a label above the first link.
+  // Otherwise the header is a label above the first link: a known one, or else the nearest.
   const dataIndex = leadingRows.findIndex(isDataRow);
   const linkColumnIndex = leadingRows[dataIndex]?.cells.findIndex(hasLink);
   if (linkColumnIndex === undefined) return 0;
-  return leadingRows.slice(0, dataIndex).findLastIndex(({ cells }) => cells[linkColumnIndex]?.text);
+  const labels = leadingRows.slice(0, dataIndex).map(({ cells }) => cells[linkColumnIndex]?.text);
+  const knownIndex = labels.findLastIndex((label, index) => label && headerCounts[index] === 1);
+  return knownIndex === -1 ? labels.findLastIndex(Boolean) : knownIndex;
 }

@@ -3,7 +3,7 @@ import { toKeyword } from '../cells/text.ts';
 import type { Cell } from '../files/sheet.ts';
 import { FIELD_MATCHERS, IMPORT_FIELDS, type ImportField } from './fields.ts';
 
-const MAX_HEADER_LENGTH = 80;
+export const MAX_HEADER_LENGTH = 80;
 /** Ranks order the candidate matches; a whole header's rank is its index in `headers`. */
 const PATTERN_RANK = 100;
 const CONTENT_RANK = 200;

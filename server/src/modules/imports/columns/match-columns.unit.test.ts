@@ -54,6 +54,12 @@ describe('column matching', () => {
     expect(rows).toMatchObject([{ rowNumber: 5, values: { title: 'Loft' } }]);
   });
 
+  it('reports a row without a link directly under a lone header', async () => {
+    const { rows } = await readContent('Link\npending\ntours.example/a');
+
+    expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([2, 3]);
+  });
+
   it('uses the fields that the user chose', async () => {
     const { rows } = await readContent('Name,Link\nOakline,tours.example/a', {
       fields: ['clientName', 'url'],

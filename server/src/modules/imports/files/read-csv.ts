@@ -17,7 +17,10 @@ import {
 const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 32_768;
 /** Includes rows of bare delimiters, which cost time to parse but hold no tour. */
-const MAX_RECORD_COUNT = 10 * MAX_ROW_COUNT;
+const MAX_RECORD_COUNT = 3 * MAX_ROW_COUNT;
+/** The width of Excel's grid. */
+const MAX_FIELD_COUNT = 16_384;
+const LAST_VALUE_CHARACTER = /[^\s,;|][\s,;|]*$/;
 
 const PARSE_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -28,13 +31,14 @@ const PARSE_OPTIONS: Options = {
 };
 
 export function readCsv(content: Buffer): Sheet {
-  const text = decodeUtf8(content);
+  const text = trimBlankRows(decodeUtf8(content));
   const rows: SheetRow[] = [];
   try {
     parse(text, {
       ...PARSE_OPTIONS,
       delimiter: detectDelimiter(text),
       on_record: (record, { records, empty_lines }) => {
+        if (record.length > MAX_FIELD_COUNT) throw new ImportFileError('too_many_columns');
         const cells = trimCells(record.map(toCell));
         if (cells.length > 0) {
           rows.push({ rowNumber: records + empty_lines, cells, fieldCount: record.length });
@@ -65,6 +69,14 @@ function decodeUtf8(content: Buffer): string {
   } catch {
     throw new ImportFileError('not_utf8');
   }
+}
+
+/** Excel can save every formatted row below the data as a line of bare delimiters. */
+function trimBlankRows(text: string): string {
+  const lastValueIndex = text.search(LAST_VALUE_CHARACTER);
+  if (lastValueIndex === -1) return '';
+  const lineEndOffset = text.slice(lastValueIndex).search(/[\r\n]/);
+  return lineEndOffset === -1 ? text : text.slice(0, lastValueIndex + lineEndOffset);
 }
 
 /** Picks the delimiter that yields the most known headers, then the most rows of equal width. */

@@ -89,6 +89,12 @@ describe('CSV files', () => {
     },
   );
 
+  it('ignores a million rows of bare delimiters below the data', async () => {
+    const { rows } = await readContent(`Title,Link\nLoft,${LINK}\n${',\n'.repeat(1_000_000)}`);
+
+    expect(rows).toHaveLength(1);
+  });
+
   it('accepts 10,000 rows', async () => {
     const { rows } = await readContent(`Link\n${`${LINK}\n`.repeat(10_000)}`);
 

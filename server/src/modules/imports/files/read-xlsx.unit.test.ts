@@ -87,6 +87,20 @@ describe('XLSX files', () => {
     await expect(readContent(workbook)).rejects.toMatchObject({ code: 'unreadable_workbook' });
   });
 
+  it('refuses a long text that is repeated past the limit', async () => {
+    const firstRow = `<row r="1"><c r="A1" t="str"><v>${'a'.repeat(30_000)}</v></c></row>`;
+    const otherRows = Array.from(
+      { length: 400 },
+      (_, index) => `<row r="${index + 2}"><c r="B${index + 2}"><v>1</v></c></row>`,
+    );
+    const workbook = createWorkbookFromXml(
+      firstRow + otherRows.join(''),
+      '<mergeCells><mergeCell ref="A1:A401"/></mergeCells>',
+    );
+
+    await expect(readContent(workbook)).rejects.toMatchObject({ code: 'workbook_too_large' });
+  });
+
   it('refuses a value in the last cell of the grid', async () => {
     const workbook = createWorkbookFromXml('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>');
 

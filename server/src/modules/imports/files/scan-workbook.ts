@@ -6,6 +6,7 @@ import { findElements, walkXml, type XmlElement } from './walk-xml.ts';
 const WORKBOOK_PATH = 'xl/workbook.xml';
 /** read-excel-file allocates every cell between A1 and the last value. */
 const MAX_GRID_CELL_COUNT = 3_000_000;
+const MAX_FORMAT_LENGTH = 255;
 const HYPERLINK_FORMULA = /^\s*HYPERLINK\(\s*"([^"]+)"\s*[,;)]/i;
 
 type Archive = Map<string, string>;
@@ -39,10 +40,13 @@ export function scanWorkbook(archive: Archive): Map<string, SheetMetadata> {
   };
   const targets = readRelationships(archive, WORKBOOK_PATH);
   const sheetsMetadata = new Map<string, SheetMetadata>();
+  const scannedPaths = new Set<string>();
   for (const { attributes } of findElements(archive.get(WORKBOOK_PATH), 'sheet')) {
     const { name = '', state = 'visible' } = attributes;
-    const target = targets.get(getRelationshipId(attributes)) ?? '';
-    const metadata = scanWorksheet(scan, posix.resolve('/xl', target).slice(1));
+    const path = posix.resolve('/xl', targets.get(getRelationshipId(attributes)) ?? '').slice(1);
+    if (scannedPaths.has(path)) throw new ImportFileError('unreadable_workbook');
+    scannedPaths.add(path);
+    const metadata = scanWorksheet(scan, path);
     if (state === 'visible') sheetsMetadata.set(name, metadata);
   }
   return sheetsMetadata;
@@ -138,7 +142,10 @@ function readNumberFormats(stylesXml: string | undefined): (string | undefined)[
   const formatCodes = new Map(
     findElements(stylesXml, 'numFmt')
       .filter(({ parentName }) => parentName === 'numFmts')
-      .map(({ attributes }) => [attributes.numFmtId, attributes.formatCode]),
+      .map(({ attributes }) => [
+        attributes.numFmtId,
+        attributes.formatCode?.slice(0, MAX_FORMAT_LENGTH),
+      ]),
   );
   return findElements(stylesXml, 'xf')
     .filter(({ parentName }) => parentName === 'cellXfs')

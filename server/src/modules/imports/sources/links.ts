@@ -35,11 +35,13 @@ export function readPastedText(text: string): ImportRow[] {
   const rows: ImportRow[] = [];
   for (const [entry] of text.matchAll(ENTRY)) {
     if (entry.trim() === '') continue;
-    const urls = extractUrls(entry.replace(ADJACENT_LINK_SEPARATOR, ' '));
+    const spacedEntry = entry.replace(ADJACENT_LINK_SEPARATOR, ' ');
+    const isTooLong = spacedEntry.split(/\s/).some((word) => word.length > MAX_LINK_TEXT_LENGTH);
+    const urls = isTooLong ? [] : extractUrls(spacedEntry);
     if (rows.length + Math.max(urls.length, 1) > MAX_ROW_COUNT) {
       throw new ImportFileError('too_many_rows');
     }
-    for (const linkText of urls.length > 0 ? urls : [entry.slice(0, MAX_LINK_TEXT_LENGTH)]) {
+    for (const linkText of urls.length > 0 ? urls : [entry]) {
       const row = createImportRow(rows.length + 1, linkText);
       // The text identifies an invalid row in the preview.
       if (!row.link) row.values.title = truncateText(cleanText(linkText), MAX_TITLE_LENGTH);

@@ -67,10 +67,10 @@ export async function readSpreadsheet(
     sheetNames: sheets.flatMap(({ name }) => name ?? []),
     sheetName: table.sheetName,
     columns: table.columns.map(({ header, sampleCells }, columnIndex) => ({
-      header: truncateText(header, MAX_EXAMPLE_LENGTH),
-      examples: sampleCells
+      header,
+      examples: [...new Set(sampleCells.map(({ text }) => text))]
         .slice(0, EXAMPLE_COUNT)
-        .map(({ text }) => truncateText(text, MAX_EXAMPLE_LENGTH)),
+        .map((text) => truncateText(text, MAX_EXAMPLE_LENGTH)),
       field: fields[columnIndex] ?? null,
     })),
     hasLinkColumn: columnIndexes.has('url'),
