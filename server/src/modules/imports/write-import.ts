@@ -5,6 +5,7 @@ import { tours, type TourRow } from '../../db/schema/tours.ts';
 import { addMonths } from '../../lib/calendar-date.ts';
 import { DEFAULT_CURRENCY } from '../../lib/money.ts';
 import { getClientNameKey } from '../clients/service.ts';
+import { enqueueMonitoring } from '../health-checks/enqueue-monitoring.ts';
 import { advanceUnsettledRenewals } from '../renewals/unsettled-renewals.ts';
 import type { StudioContext } from '../studios/studio-context.ts';
 import { getTourDefaults } from '../tours/queries.ts';
@@ -31,6 +32,7 @@ export async function writeImport(
   const clientIds = new Map([...plan.clientIds, ...(await insertClients(context, plan))]);
   await insertTours(context, plan, clientIds, source);
   await fillTours(context, plan, clientIds);
+  if (plan.newTours.length > 0) await enqueueMonitoring(context.db);
 }
 
 export async function getDefaultCurrency(context: StudioContext): Promise<string> {
