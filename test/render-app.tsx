@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { chunkedStorage } from '@/api/chunked-storage';
 import { App } from '@/app';
@@ -9,6 +10,11 @@ import { createFakeServer } from './api/fake-server';
 import { createTestServices } from './services';
 
 const renderedServers = [];
+
+// The toast store is global, so a toast would otherwise appear in the next test.
+afterEach(() => {
+  act(() => void toast.dismiss());
+});
 
 afterEach(() => {
   expect(renderedServers.splice(0).flatMap((server) => server.unhandledRequests)).toEqual([]);
