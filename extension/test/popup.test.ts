@@ -148,15 +148,26 @@ describe('collecting', () => {
     await saveScreenshot(popup, 'blocked-page');
   });
 
-  it('shows the count while it scrolls, and then the list', async () => {
+  it('shows the count while it scrolls, until the user stops it', async () => {
     await pairStudio();
-    const popup = await openPopupAt('/dashboard', '12 tours found');
-
+    const popup = await openPopupAt('/list?count=5000', '5,000 tours found');
     await pressButton(popup, 'Scan more');
-
-    await expectHeading(popup, '150 tours so far');
+    await expectHeading(popup, '5,000 tours so far');
     await saveScreenshot(popup, 'scanning');
-    await expectHeading(popup, '150 tours found');
+
+    await pressButton(popup, 'Stop and review');
+
+    await expectHeading(popup, '5,000 tours found');
+  });
+
+  it('shows placeholder rows until the server answers', async () => {
+    await pairStudio();
+    await browser.context.route(`${server.url}/imports/links/preview`, () => undefined);
+
+    const popup = await openPopupAt('/list?count=3', 'Looking for tours…');
+
+    expect(await popup.getByRole('main').getAttribute('aria-busy')).toBe('true');
+    await saveScreenshot(popup, 'loading');
   });
 
   it('does not follow the tab to another site', async () => {

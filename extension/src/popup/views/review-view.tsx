@@ -62,9 +62,7 @@ export function ReviewView({ tours, isCollectionFull, importError, onScanMore }:
         {remainingCapacity !== null && (
           <Notice tone="warning">{describeCapacity(remainingCapacity)}</Notice>
         )}
-        {isCollectionFull && (
-          <Notice tone="warning">The list is full. Import these before you open more pages.</Notice>
-        )}
+        {isCollectionFull && <Notice tone="warning">The list is full. Import these first.</Notice>}
         <TourList
           rows={rows}
           onToggle={(row) => selectionItem.setValue(toggleRow(selection, row))}

@@ -126,11 +126,7 @@ function CopyRow({ label, value, preset }: CopyRowProps) {
         <Text preset="secondary" color="on-primary-muted">
           {label}
         </Text>
-        <Text
-          preset={preset}
-          color="surface"
-          className={preset === 'tabTitle' ? 'tracking-[3px]' : ''}
-        >
+        <Text preset={preset} color="surface">
           {value}
         </Text>
       </View>
