@@ -42,13 +42,12 @@ CREATE TABLE "pending_deliveries" (
 	CONSTRAINT "pending_deliveries_recipient_id_alert_id_pk" PRIMARY KEY("recipient_id","alert_id")
 );
 --> statement-breakpoint
-CREATE TABLE "push_messages" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+CREATE TABLE "stored_push_alerts" (
 	"recipient_id" uuid NOT NULL,
-	"title" text NOT NULL,
-	"body" text NOT NULL,
-	"tour_id" uuid,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"alert_id" uuid NOT NULL,
+	"push_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stored_push_alerts_recipient_id_alert_id_pk" PRIMARY KEY("recipient_id","alert_id")
 );
 --> statement-breakpoint
 CREATE TABLE "unread_alerts" (
@@ -227,8 +226,8 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_studio_id_studios_id_fk" FOREIGN KEY
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_recipient_id_alert_recipients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."alert_recipients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_recipient_id_alert_recipients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."alert_recipients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_push_alerts" ADD CONSTRAINT "stored_push_alerts_recipient_id_alert_recipients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."alert_recipients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_push_alerts" ADD CONSTRAINT "stored_push_alerts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unread_alerts" ADD CONSTRAINT "unread_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unread_alerts" ADD CONSTRAINT "unread_alerts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -257,8 +256,7 @@ CREATE UNIQUE INDEX "alerts_tour_id_term_end_date_lead_days_index" ON "alerts" U
 CREATE UNIQUE INDEX "alerts_tour_id_offline_since_index" ON "alerts" USING btree ("tour_id","offline_since");--> statement-breakpoint
 CREATE INDEX "alerts_studio_id_sequence_number_index" ON "alerts" USING btree ("studio_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "pending_deliveries_alert_id_index" ON "pending_deliveries" USING btree ("alert_id");--> statement-breakpoint
-CREATE INDEX "push_messages_recipient_id_index" ON "push_messages" USING btree ("recipient_id");--> statement-breakpoint
-CREATE INDEX "push_messages_tour_id_index" ON "push_messages" USING btree ("tour_id");--> statement-breakpoint
+CREATE INDEX "stored_push_alerts_alert_id_index" ON "stored_push_alerts" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "unread_alerts_alert_id_index" ON "unread_alerts" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "purchases_studio_id_index" ON "purchases" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "calendar_feeds_studio_id_index" ON "calendar_feeds" USING btree ("studio_id");--> statement-breakpoint
