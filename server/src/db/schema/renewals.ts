@@ -16,7 +16,7 @@ export const renewals = pgTable(
     price: numeric(),
     currency: text().notNull(),
     invoiceStatus: invoiceStatusEnum().notNull(),
-    /** The tour's values before this renewal, which undo restores. */
+    /** The tour's values that undo restores. A status set on the renewal replaces the first two. */
     previousInvoiceStatus: invoiceStatusEnum().notNull(),
     previousInvoiceTerm: invoiceTermEnum().notNull(),
     previousTermEndSetOn: date(),

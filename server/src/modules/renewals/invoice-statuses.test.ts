@@ -117,9 +117,64 @@ describe('a status set on a renewal', () => {
 
     expect(response.body.tours[0].invoiceStatus).toBe('paid');
   });
+
+  it('reopens a paid renewal together with the tour that settled it', async () => {
+    const { owner, tour, renewal } = await createRenewedTour();
+    await setTourStatus(owner, tour, 'paid');
+
+    const response = await setRenewalStatus(owner, renewal, 'invoiced');
+
+    expect(response.body.tours).toMatchObject([
+      { invoiceStatus: 'invoiced', unsettledRenewals: [{ invoiceStatus: 'invoiced' }] },
+    ]);
+  });
+});
+
+describe('a status for an end date that has since been renewed', () => {
+  it('returns 409', async () => {
+    const { owner, tour, renewal } = await createRenewedTour();
+    const change = { id: tour.id, invoiceStatus: 'paid', termEndDate: renewal.previousEnd };
+
+    const response = await owner.put('/invoice-statuses').send({ tours: [change] });
+
+    expect(response.status).toBe(409);
+  });
+});
+
+describe('undoing a renewal that was paid after it was logged', () => {
+  it.each([
+    ['on the renewal', ({ owner, renewal }) => setRenewalStatus(owner, renewal, 'paid')],
+    ['on the tour', ({ owner, tour }) => setTourStatus(owner, tour, 'paid')],
+  ])('keeps a payment that was recorded %s', async (_description, recordPayment) => {
+    const { owner, tour, renewal } = await createRenewedTour();
+    await recordPayment({ owner, tour, renewal });
+
+    const response = await owner.post('/renewals/undo').send({ renewalIds: [renewal.id] });
+
+    expect(response.body.tours).toMatchObject([{ invoiceStatus: 'paid', invoiceTerm: 'next' }]);
+  });
 });
 
 describe('undo', () => {
+  it('returns 409 once the tour has been renewed', async () => {
+    const { owner, tour } = await createRenewedTour();
+    const { undo } = (await setTourStatus(owner, tour, 'paid')).body;
+    await owner.post(`/tours/${tour.id}/renewals`).send({ previousEnd: tour.termEndDate });
+
+    expect((await owner.put('/invoice-statuses').send(undo)).status).toBe(409);
+  });
+
+  it('restores a renewal that one request both set and advanced', async () => {
+    const { owner, tour, renewal } = await createRenewedTour();
+    await setTourStatus(owner, tour, 'paid');
+    const response = await owner.put('/invoice-statuses').send({
+      tours: [{ id: tour.id, invoiceStatus: 'invoiced' }],
+      renewals: [{ id: renewal.id, invoiceStatus: 'to_invoice' }],
+    });
+
+    expect(response.body.undo.renewals).toEqual([{ id: renewal.id, invoiceStatus: 'paid' }]);
+  });
+
   it('restores the tour and the renewal that it advanced', async () => {
     const { owner, tour } = await createRenewedTour();
     const { undo } = (await setTourStatus(owner, tour, 'paid')).body;

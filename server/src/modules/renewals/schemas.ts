@@ -37,6 +37,9 @@ export const invoiceStatusChangesSchema = z
         id: idSchema,
         invoiceStatus: invoiceStatusSchema,
         invoiceTerm: invoiceTermSchema.optional(),
+        termEndDate: calendarDateSchema
+          .nullish()
+          .describe('The end date that the caller saw; 409 when the tour has another'),
       }),
     )
       .default([])

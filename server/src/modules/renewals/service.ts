@@ -42,12 +42,14 @@ export async function loadRenewals({ db, studio }: StudioContext, renewalIds: st
   return rows;
 }
 
+export function createTermEndChangedError({ title }: TourRow): ApiError {
+  const detail = `'${title}' has already been renewed, or its end date has changed.`;
+  return new ApiError(409, 'term_end_changed', detail);
+}
+
 function planRenewal(context: StudioContext, tour: TourRow, request?: RenewalRequest) {
   // A second tap, or a teammate's, carries an end date that the first has already replaced.
-  if (tour.termEndDate !== request?.previousEnd) {
-    const detail = `'${tour.title}' has already been renewed, or its end date has changed.`;
-    throw new ApiError(409, 'term_end_changed', detail);
-  }
+  if (tour.termEndDate !== request?.previousEnd) throw createTermEndChangedError(tour);
   const termMonths = request.termMonths ?? tour.termMonths;
   const newEnd = getNextTermEndDate({ ...tour, termMonths });
   if (!newEnd) throw createFieldError('termMonths', `'${tour.title}' needs a term length.`);

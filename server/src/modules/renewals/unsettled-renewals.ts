@@ -1,12 +1,12 @@
 import { and, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { isAnyOf, updateRows } from '../../db/queries.ts';
-import { renewals } from '../../db/schema/renewals.ts';
+import { renewals, type RenewalRow } from '../../db/schema/renewals.ts';
 import type { TourRow } from '../../db/schema/tours.ts';
 import type { UnsettledRenewal } from '../tours/schemas.ts';
 import { isBilled } from '../tours/terms.ts';
 
-export type TourInvoice = Pick<TourRow, 'id' | 'invoiceStatus' | 'invoiceTerm'>;
+type TourInvoice = Pick<TourRow, 'id' | 'invoiceStatus' | 'invoiceTerm'>;
 
 export const renewalInvoiceColumns = {
   id: renewals.id,
@@ -43,6 +43,23 @@ export async function loadUnsettledRenewals(db: Database, tourIds: string[]) {
 }
 
 /**
+ * Undoing a renewal must not erase a bill that was recorded after it, or the term would be billed
+ * twice. So the new status also becomes the one that the undo returns to the tour.
+ */
+export async function writeRenewalStatuses(
+  db: Database,
+  changes: Pick<RenewalRow, 'id' | 'invoiceStatus'>[],
+) {
+  const rows = changes.map(({ id, invoiceStatus }) => ({
+    id,
+    invoiceStatus,
+    previousInvoiceStatus: invoiceStatus,
+    previousInvoiceTerm: 'next' as const,
+  }));
+  await updateRows(db, renewals, rows);
+}
+
+/**
  * A bill for the current term is the bill of the renewal that began that term, so the latest
  * unsettled renewal takes the tour's status. Returns those renewals as they were before.
  */
@@ -56,9 +73,8 @@ export async function advanceUnsettledRenewals(db: Database, changedTours: TourI
     const renewal = renewalsByTourId.get(id)?.at(-1);
     return renewal ? [{ renewal, invoiceStatus }] : [];
   });
-  await updateRows(
+  await writeRenewalStatuses(
     db,
-    renewals,
     advances.map(({ renewal, invoiceStatus }) => ({ id: renewal.id, invoiceStatus })),
   );
   return advances.map(({ renewal }) => renewal);
