@@ -12,7 +12,7 @@ interface ChipProps {
   disabled?: boolean;
 }
 
-export function Chip({ label, isSelected, onPress, disabled = false }: ChipProps) {
+function Chip({ label, isSelected, onPress, disabled = false }: ChipProps) {
   return (
     <Touchable
       aria-selected={isSelected}

@@ -11,7 +11,7 @@ const SOURCES = {
   villa: require('../../assets/illustrations/villa.png'),
 };
 
-export type IllustrationName = keyof typeof SOURCES;
+type IllustrationName = keyof typeof SOURCES;
 
 interface IllustrationProps {
   name: IllustrationName;

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -17,6 +18,7 @@ import { TermLengthField } from '@/features/tour-form/components/term-length-fie
 import { getFieldErrorMessage } from '@/features/tour-form/field-error';
 import { getRenewalPrice } from '@/features/tours/price';
 import { useRenewTour } from '@/features/tours/renewal-queries';
+import { invalidateTours } from '@/features/tours/tour-cache';
 import type { InvoiceStatus, Tour } from '@/features/tours/types';
 import { formatDate, type CalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
@@ -60,6 +62,7 @@ interface RenewSheetProps {
 }
 
 export function RenewSheet({ tour, isOpen, onClose }: RenewSheetProps) {
+  const queryClient = useQueryClient();
   const [termMonthsText, setTermMonthsText] = useState('');
   const [chosenStatus, setChosenStatus] = useState<InvoiceStatus | null>(null);
   const { mutate: renewTour, isPending, error, reset } = useRenewTour({ isErrorHandled: true });
@@ -88,7 +91,8 @@ export function RenewSheet({ tour, isOpen, onClose }: RenewSheetProps) {
       onPress={() =>
         renewTour(
           { tourId: tour.id, previousEnd, termMonths, invoiceStatus },
-          { onSuccess: closeSheet },
+          // A conflict means that the cached end date is outdated.
+          { onSuccess: closeSheet, onError: () => invalidateTours(queryClient) },
         )
       }
     />

@@ -180,6 +180,17 @@ describe('renewal', () => {
     expect(await screen.findByText('Already renewed.')).toBeOnTheScreen();
   });
 
+  it('shows the current end date after a conflict', async () => {
+    const { server, tour } = await renderDetail(TERM);
+    server.fail('post', '/tours/{id}/renewals', createProblem(409, 'Already renewed.'));
+    await press('Mark renewed');
+    tour.termEndDate = '2025-06-01';
+
+    await press('Confirm renewal');
+
+    expect(await screen.findByText('Jun 1, 2025')).toBeOnTheScreen();
+  });
+
   it('undoes the latest renewal from the history', async () => {
     const { tour } = await renderDetail(TERM);
     await renewTour();

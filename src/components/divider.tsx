@@ -1,5 +1,0 @@
-import { View } from 'react-native';
-
-export function Divider() {
-  return <View className="h-px bg-divider" />;
-}
