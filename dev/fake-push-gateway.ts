@@ -9,7 +9,7 @@ import { createDevApi } from './dev-api';
 const TOKEN_KEY = 'dev-push-token';
 const POLL_INTERVAL_MS = 3000;
 
-type RecordedPush = { title: string; body: string; tourId?: string };
+type RecordedPush = { title: string; body: string; tourId: string | null };
 
 /** Shows the server's recorded pushes as toasts. `PUT /dev/push-permission` sets the permission. */
 export function createFakePushGateway(api: ApiClient): PushGateway {
@@ -24,7 +24,7 @@ export function createFakePushGateway(api: ApiClient): PushGateway {
   async function showRecordedPushes(receiveHandler: PushHandler) {
     if (!token) return;
     const { data } = await http.post<{ items: RecordedPush[] }>('/pushes/fetch', { token });
-    for (const { title, body, tourId = null } of data.items) {
+    for (const { title, body, tourId } of data.items) {
       showActionToast(title, { label: 'Open', onPress: () => openHandler?.({ tourId }) }, body);
       receiveHandler({ tourId });
     }

@@ -43,7 +43,7 @@ export function createAlertDevRoutes({ pushSender, mailer }: FakeDependencies): 
       summary: 'Return the recorded pushes that the device with this token has not fetched yet',
       access: 'public',
       body: pushSchema.pick({ token: true }),
-      response: createListSchema(pushSchema.extend({ tourId: z.string().optional() })),
+      response: createListSchema(pushSchema.extend({ tourId: z.string().nullable() })),
       handle({ body }) {
         const items = pushSender.pushes.filter(
           (push) => push.token === body.token && !fetchedPushes.has(push),

@@ -9,12 +9,14 @@ const [databaseUrl, now] = process.argv.slice(2);
 const logger = createLogger('error');
 const pool = createPool(databaseUrl, logger);
 
-async function send(token) {
+const resolveByToken = new Map();
+
+function send(token) {
   process.send({ token });
-  await once(process, `accepted ${token}`);
+  return new Promise((resolve) => resolveByToken.set(token, resolve));
 }
 
-process.on('message', ({ acceptedToken }) => process.emit(`accepted ${acceptedToken}`));
+process.on('message', ({ acceptedToken }) => resolveByToken.get(acceptedToken)?.());
 process.send({ isReady: true });
 await once(process, 'message');
 

@@ -110,19 +110,19 @@ export const pendingDeliveries = pgTable(
   ],
 );
 
-/** Pushes that wait for their device to fetch them. */
-export const pushMessages = pgTable(
-  'push_messages',
+/** The alerts of the pushes that wait for their device. A summary's rows share one pushId. */
+export const storedPushAlerts = pgTable(
+  'stored_push_alerts',
   {
-    id: idColumn(),
     recipientId: recipientIdColumn(),
-    title: text().notNull(),
-    body: text().notNull(),
-    /** Null for a summary. */
-    tourId: uuid().references(() => tours.id, { onDelete: 'cascade' }),
+    alertId: alertIdColumn(),
+    pushId: uuid().notNull(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index().on(table.recipientId), index().on(table.tourId)],
+  (table) => [
+    primaryKey({ columns: [table.recipientId, table.alertId] }),
+    index().on(table.alertId),
+  ],
 );
 
 export type AlertRow = typeof alerts.$inferSelect;

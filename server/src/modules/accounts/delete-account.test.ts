@@ -20,6 +20,7 @@ import {
 } from '../../../test/members.ts';
 import { healthChecks } from '../../db/schema/health-checks.ts';
 import { invites } from '../../db/schema/members.ts';
+import { deliverAlerts } from '../alerts/deliver-alerts.ts';
 import { createPushSender } from '../alerts/push-sender.ts';
 import { createThumbnail } from '../thumbnails/service.ts';
 
@@ -65,7 +66,8 @@ async function createPopulatedStudio() {
     .insert(healthChecks)
     .values({ tourId: tour.id, checkedAt: context.clock.now(), result: 'failed' });
   await startOutage(owner, tour);
-  await createPushSender(context.db, context.clock).send(pushToken, 'Tour offline', 'Body');
+  const pushSender = createPushSender(context.db, context.clock);
+  await deliverAlerts({ ...context, pushSender }, 'push');
   return owner;
 }
 

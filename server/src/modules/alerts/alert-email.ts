@@ -1,5 +1,6 @@
 import type { MailMessage } from '../../mail/mailer.ts';
 import { renderEmail, type EmailItem } from '../../mail/render-email.ts';
+import type { CurrentAlert } from './current-alerts.ts';
 import {
   createAlertMessage,
   createSummaryMessage,
@@ -7,14 +8,13 @@ import {
   endSentence,
   formatDaysLeft,
 } from './messages.ts';
-import type { PendingAlert } from './pending-alerts.ts';
 
 // Gmail clips a message above 102 KB.
 const MAX_ITEM_COUNT = 50;
 
 const dateFormatter = new Intl.DateTimeFormat('en', { dateStyle: 'long', timeZone: 'UTC' });
 
-function createItem(alert: PendingAlert): EmailItem {
+function createItem(alert: CurrentAlert): EmailItem {
   const { tourTitle: title, clientName, daysLeft, termEndDate } = alert;
   const link = { label: `Open on ${alert.hostName}`, url: alert.tourUrl };
   if (daysLeft === null || termEndDate === null) {
@@ -30,7 +30,7 @@ function createItem(alert: PendingAlert): EmailItem {
   };
 }
 
-function getHeadings(alerts: PendingAlert[]) {
+function getHeadings(alerts: CurrentAlert[]) {
   const [firstAlert] = alerts;
   if (firstAlert && alerts.length === 1) {
     const { title, body } = createAlertMessage(firstAlert);
@@ -42,7 +42,7 @@ function getHeadings(alerts: PendingAlert[]) {
 
 export function createAlertEmail(
   recipient: { email: string; studioName: string },
-  alerts: PendingAlert[],
+  alerts: CurrentAlert[],
 ): MailMessage {
   const omittedCount = alerts.length - MAX_ITEM_COUNT;
   return renderEmail(recipient.email, {

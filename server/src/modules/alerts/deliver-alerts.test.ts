@@ -187,6 +187,7 @@ describe('several alerts', () => {
         token: 'owner-phone',
         title: '1 tour is offline and 5 tours are due for renewal',
         body: "'Juniper Café', 'Tour 1' and 4 more.",
+        tourId: null,
       },
     ]);
   });

@@ -1,15 +1,17 @@
-import { eq } from 'drizzle-orm';
-import { alertRecipients, pendingDeliveries, type AlertChannel } from '../../db/schema/alerts.ts';
+import type { AlertChannel } from '../../db/schema/alerts.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getDateInTimeZone } from '../../lib/calendar-date.ts';
 import { addMilliseconds, HOUR_MS } from '../../lib/clock.ts';
 import { getMailErrorFields } from '../../mail/mailer.ts';
-import { getEffectivePlan, PLAN_LIMITS } from '../plans/plans.ts';
 import { createAlertEmail } from './alert-email.ts';
-import { groupAlerts, type AlertGroup } from './group-alerts.ts';
-import { createAlertMessage, createSummaryMessage } from './messages.ts';
-import { deletePendingAlerts, loadPendingAlerts, type PendingAlert } from './pending-alerts.ts';
-import { leaseRecipients, releaseRecipient, type Recipient } from './recipient-leases.ts';
+import { loadCurrentAlerts, pickAlerts, type CurrentAlert } from './current-alerts.ts';
+import { groupAlerts } from './group-alerts.ts';
+import { createPush } from './push-sender.ts';
+import {
+  leaseRecipients,
+  releaseRecipients,
+  type DeliveryResult,
+  type Recipient,
+} from './recipient-leases.ts';
 
 const OFFLINE_HOLD_MS = HOUR_MS;
 
@@ -22,58 +24,56 @@ export async function deliverAlerts(
   channel: AlertChannel,
   abortSignal?: AbortSignal,
 ): Promise<void> {
+  const { db, clock } = dependencies;
   let lastRecipientId: string | undefined;
-  do {
+  while (!abortSignal?.aborted) {
     const recipients = await leaseRecipients(dependencies, channel, lastRecipientId);
-    await Promise.all(
-      recipients.map(async (recipient) => {
-        await deliverToRecipient(dependencies, channel, recipient).catch((error: unknown) => {
-          dependencies.logger.error({ error, recipientId: recipient.id }, 'Alert delivery failed');
-        });
-        await releaseRecipient(dependencies.db, recipient.id);
-      }),
+    if (recipients.length === 0) return;
+
+    const alertIds = recipients.flatMap((recipient) => recipient.pendingAlertIds);
+    const currentAlerts = await loadCurrentAlerts(db, alertIds, clock.now());
+    const results = await Promise.all(
+      recipients.map((recipient) => deliverToRecipient(dependencies, recipient, currentAlerts)),
     );
+    await releaseRecipients(db, results);
     lastRecipientId = recipients.at(-1)?.id;
-  } while (lastRecipientId && !abortSignal?.aborted);
+  }
 }
 
 async function deliverToRecipient(
   dependencies: Dependencies,
-  channel: AlertChannel,
   recipient: Recipient,
-): Promise<void> {
-  const { db, clock } = dependencies;
-  const { id, studio, pushToken, email } = recipient;
-  const now = clock.now();
-  const isPaid = studio && PLAN_LIMITS[getEffectivePlan(studio, now)].hasPaidFeatures;
-  if (!isPaid || !recipient.isEnabled) {
-    await db.delete(pendingDeliveries).where(eq(pendingDeliveries.recipientId, id));
-    return;
-  }
+  currentAlerts: CurrentAlert[],
+): Promise<DeliveryResult> {
+  const { id, channel, pushToken, pendingAlertIds } = recipient;
+  const now = dependencies.clock.now();
+  const alerts = pickAlerts(currentAlerts, pendingAlertIds).filter(
+    (alert) => recipient.isEnabled && alert.studioId === recipient.studioId,
+  );
 
-  const pendingAlerts = await loadPendingAlerts(db, id, getDateInTimeZone(now, studio.timeZone));
-  const isDeliverable = (alert: PendingAlert) => alert.isCurrent && alert.studioId === studio.id;
-  const obsoleteAlerts = pendingAlerts.filter((alert) => !isDeliverable(alert));
-  await deletePendingAlerts(db, id, obsoleteAlerts);
-
-  const currentAlerts = pendingAlerts.filter(isDeliverable);
-  for (const group of groupAlerts(currentAlerts, channel, recipient.offlineHoldUntil, now)) {
+  const unsentAlertIds = new Set(alerts.map((alert) => alert.id));
+  let { offlineHoldUntil } = recipient;
+  for (const group of groupAlerts(alerts, channel, offlineHoldUntil, now)) {
     const isSent = pushToken
       ? await sendPush(dependencies, pushToken, group.alerts)
-      : await sendEmail(dependencies, { email, studioName: studio.name }, group.alerts);
-    if (isSent) await completeDelivery(dependencies, id, group);
+      : await sendEmail(dependencies, recipient, group.alerts);
+    if (!isSent) continue;
+    for (const alert of group.alerts) unsentAlertIds.delete(alert.id);
+    if (group.startsHold) offlineHoldUntil = addMilliseconds(now, OFFLINE_HOLD_MS);
   }
+  const finishedAlertIds = pendingAlertIds.filter((alertId) => !unsentAlertIds.has(alertId));
+  return { recipientId: id, finishedAlertIds, offlineHoldUntil };
 }
 
 async function sendPush(
   { pushSender, logger }: Dependencies,
   pushToken: string,
-  alerts: PendingAlert[],
+  alerts: CurrentAlert[],
 ): Promise<boolean> {
-  const onlyAlert = alerts.length === 1 ? alerts[0] : undefined;
-  const { title, body } = onlyAlert ? createAlertMessage(onlyAlert) : createSummaryMessage(alerts);
+  const { title, body, tourId } = createPush(alerts);
+  const alertIds = alerts.map((alert) => alert.id);
   try {
-    await pushSender.send(pushToken, title, body, onlyAlert?.tourId);
+    await pushSender.send(pushToken, title, body, { tourId, alertIds });
     return true;
   } catch (error) {
     logger.warn({ error, alertCount: alerts.length }, 'Sending a push failed');
@@ -84,8 +84,8 @@ async function sendPush(
 /** Without a mailer the alerts count as sent, so that setting SMTP_URL later sends no backlog. */
 async function sendEmail(
   { mailer, logger }: Dependencies,
-  recipient: { email: string; studioName: string },
-  alerts: PendingAlert[],
+  recipient: Recipient,
+  alerts: CurrentAlert[],
 ): Promise<boolean> {
   try {
     await mailer?.send(createAlertEmail(recipient, alerts));
@@ -95,17 +95,4 @@ async function sendEmail(
     logger.warn(fields, 'Sending an alert e-mail failed');
     return false;
   }
-}
-
-async function completeDelivery(
-  { db, clock }: Dependencies,
-  recipientId: string,
-  { alerts, startsHold }: AlertGroup,
-): Promise<void> {
-  await deletePendingAlerts(db, recipientId, alerts);
-  if (!startsHold) return;
-  await db
-    .update(alertRecipients)
-    .set({ offlineHoldUntil: addMilliseconds(clock.now(), OFFLINE_HOLD_MS) })
-    .where(eq(alertRecipients.id, recipientId));
 }

@@ -1,17 +1,17 @@
 import type { AlertChannel } from '../../db/schema/alerts.ts';
-import type { PendingAlert } from './pending-alerts.ts';
+import type { CurrentAlert } from './current-alerts.ts';
 
 const MAX_SEPARATE_PUSH_COUNT = 5;
 
 export interface AlertGroup {
-  alerts: PendingAlert[];
+  alerts: CurrentAlert[];
   /** The message summarises outages, so further offline alerts are held after it. */
   startsHold: boolean;
 }
 
 /** Splits a recipient's pending alerts into the messages to send now. Held alerts are left out. */
 export function groupAlerts(
-  pendingAlerts: PendingAlert[],
+  pendingAlerts: CurrentAlert[],
   channel: AlertChannel,
   offlineHoldUntil: Date | null,
   now: Date,

@@ -1,10 +1,15 @@
-import { beforeEach, describe, expect, it } from 'vitest';
-import { insertRemindedTours, registerDevice, runDelivery } from '../../../test/alerts.ts';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import {
+  insertOfflineTours,
+  insertRemindedTours,
+  registerDevice,
+  runDelivery,
+} from '../../../test/alerts.ts';
 import { context } from '../../../test/context.ts';
-import { createAgent, createMember, createOwner } from '../../../test/factories.ts';
-import { pushMessages } from '../../db/schema/alerts.ts';
+import { createAgent, createMember, createOwner, setTourColumns } from '../../../test/factories.ts';
+import { storedPushAlerts } from '../../db/schema/alerts.ts';
 import { DAY_MS } from '../../lib/clock.ts';
-import { createPushSender, prunePushMessages } from './push-sender.ts';
+import { createPushSender, prunePushes, PUSH_LIFETIME_MS } from './push-sender.ts';
 
 let owner;
 
@@ -147,21 +152,71 @@ describe('the production push store', () => {
     expect(await fetchPushes(owner)).toEqual([push]);
   });
 
-  it('withholds a push that is a day old', async () => {
+  it.each([
+    ['renewed', { termEndDate: '2028-01-17' }],
+    ['archived', { isArchived: true }],
+  ])('withholds a reminder whose tour is %s before the fetch', async (_description, columns) => {
+    const tour = await sendReminder();
+
+    await setTourColumns(tour, columns);
+
+    expect(await fetchPushes(owner)).toEqual([]);
+  });
+
+  it('withholds an offline alert whose tour is back online before the fetch', async () => {
+    const [tour] = await insertOfflineTours(owner, 1);
+    await runDelivery();
+
+    await setTourColumns(tour, { health: 'online', offlineSince: null });
+
+    expect(await fetchPushes(owner)).toEqual([]);
+  });
+
+  it('leaves a recovered and a deleted tour out of a summary', async () => {
+    const [recoveredTour, deletedTour] = await insertOfflineTours(owner, 6);
+    await runDelivery();
+
+    await setTourColumns(recoveredTour, { health: 'online', offlineSince: null });
+    await owner.delete(`/tours/${deletedTour.id}`);
+
+    expect(await fetchPushes(owner)).toMatchObject([
+      { title: '4 tours are offline', body: "'Tour 3', 'Tour 4' and 2 more.", tourId: null },
+    ]);
+  });
+
+  it('counts the days left from the day of the fetch', async () => {
     await sendReminder();
 
-    context.clock.advance(DAY_MS);
+    context.clock.advance(2 * DAY_MS);
+
+    expect(await fetchPushes(owner)).toMatchObject([{ body: "Tour 'Tour 1' ends in 5 days." }]);
+  });
+
+  it('stores a push once when its send is repeated', async () => {
+    const send = vi.spyOn(context.pushSender, 'send');
+    await sendReminder();
+
+    await context.pushSender.send(...send.mock.lastCall);
+
+    expect(await fetchPushes(owner)).toHaveLength(1);
+  });
+
+  it('withholds a push that is a week old', async () => {
+    await insertOfflineTours(owner, 1);
+    await runDelivery();
+
+    context.clock.advance(7 * DAY_MS);
 
     expect(await fetchPushes(owner)).toEqual([]);
   });
 
   it('prunes only expired pushes', async () => {
     await sendReminder();
-    context.clock.advance(DAY_MS);
+    context.clock.advance(PUSH_LIFETIME_MS);
     await sendReminder();
 
-    await prunePushMessages(context);
+    await prunePushes(context);
 
-    expect(await context.db.$count(pushMessages)).toBe(1);
+    expect(await context.db.$count(storedPushAlerts)).toBe(1);
   });
 });

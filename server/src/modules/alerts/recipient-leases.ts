@@ -1,6 +1,6 @@
 import { and, eq, exists, gt, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
-import { isAnyOf } from '../../db/queries.ts';
+import { isAnyOf, updateRows } from '../../db/queries.ts';
 import {
   alertRecipients,
   alerts,
@@ -14,9 +14,17 @@ import { addMilliseconds, MINUTE_MS } from '../../lib/clock.ts';
 
 /** After this long, another worker takes over the recipients of one that died. */
 export const DELIVERY_LEASE_MS = 5 * MINUTE_MS;
-const BATCH_SIZE = 10;
+/** A batch is sent concurrently, and each e-mail takes an SMTP connection. */
+const BATCH_SIZES: Record<AlertChannel, number> = { push: 50, email: 10 };
 
 export type Recipient = Awaited<ReturnType<typeof leaseRecipients>>[number];
+
+export interface DeliveryResult {
+  recipientId: string;
+  /** The alerts that were sent, or dropped because they are no longer true. */
+  finishedAlertIds: string[];
+  offlineHoldUntil: Date | null;
+}
 
 /** Matches the recipients that have a pending alert which is not on hold. */
 export function matchDueRecipients(db: Database, now: Date) {
@@ -54,7 +62,7 @@ export async function leaseRecipients(
       ),
     )
     .orderBy(alertRecipients.id)
-    .limit(BATCH_SIZE)
+    .limit(BATCH_SIZES[channel])
     .for('no key update', { skipLocked: true });
   const leases = await db
     .update(alertRecipients)
@@ -62,24 +70,25 @@ export async function leaseRecipients(
     .where(sql`${alertRecipients.id} = any(array(${dueRecipients}))`)
     .returning({ id: alertRecipients.id });
 
+  const pendingAlertIds = db
+    .select({ id: pendingDeliveries.alertId })
+    .from(pendingDeliveries)
+    .where(eq(pendingDeliveries.recipientId, alertRecipients.id));
   return db
     .select({
       id: alertRecipients.id,
+      channel: alertRecipients.channel,
       pushToken: alertRecipients.pushToken,
       isEnabled: alertRecipients.isEnabled,
       offlineHoldUntil: alertRecipients.offlineHoldUntil,
       email: users.email,
-      studio: {
-        id: studios.id,
-        name: studios.name,
-        timeZone: studios.timeZone,
-        plan: studios.plan,
-        planExpiresAt: studios.planExpiresAt,
-      },
+      studioId: studios.id,
+      studioName: studios.name,
+      pendingAlertIds: sql<string[]>`array(${pendingAlertIds})`,
     })
     .from(alertRecipients)
     .innerJoin(users, eq(users.id, alertRecipients.userId))
-    .leftJoin(studios, eq(studios.id, users.studioId))
+    .innerJoin(studios, eq(studios.id, users.studioId))
     .where(
       isAnyOf(
         alertRecipients.id,
@@ -89,9 +98,24 @@ export async function leaseRecipients(
     .orderBy(alertRecipients.id);
 }
 
-export async function releaseRecipient(db: Database, recipientId: string): Promise<void> {
-  await db
-    .update(alertRecipients)
-    .set({ leaseExpiresAt: null })
-    .where(eq(alertRecipients.id, recipientId));
+/** Deletes the finished deliveries, stores the holds and ends the leases. */
+export async function releaseRecipients(db: Database, results: DeliveryResult[]): Promise<void> {
+  const finishedDeliveries = results.flatMap(({ recipientId, finishedAlertIds }) =>
+    finishedAlertIds.map((alertId) => ({ recipient_id: recipientId, alert_id: alertId })),
+  );
+  await db.execute(sql`
+    delete from ${pendingDeliveries}
+    where (recipient_id, alert_id) in (
+      select recipient_id, alert_id
+      from json_populate_recordset(null::${pendingDeliveries}, ${JSON.stringify(finishedDeliveries)})
+    )`);
+  await updateRows(
+    db,
+    alertRecipients,
+    results.map(({ recipientId, offlineHoldUntil }) => ({
+      id: recipientId,
+      offlineHoldUntil,
+      leaseExpiresAt: null,
+    })),
+  );
 }

@@ -7,7 +7,7 @@ import {
   idSchema,
 } from '../../http/schemas.ts';
 import { listAlerts, markAlertsReadThrough, markTourAlertsRead } from './alert-list.ts';
-import { acknowledgePushMessages, listPushMessages } from './push-sender.ts';
+import { acknowledgePushes, listPushes } from './push-sender.ts';
 import { getEmailAlerts, setEmailAlerts, setPushToken } from './recipients.ts';
 import {
   alertCursorSchema,
@@ -63,7 +63,7 @@ export const alertRoutes = [
     access: 'user',
     response: createListSchema(pushMessageSchema),
     handle: async ({ dependencies, caller }) => ({
-      items: await listPushMessages(dependencies, caller.sessionId),
+      items: await listPushes(dependencies, caller.sessionId),
     }),
   }),
   defineRoute({
@@ -73,7 +73,7 @@ export const alertRoutes = [
     access: 'user',
     body: z.object({ ids: createBulkSchema(idSchema) }),
     handle: ({ dependencies, caller, body }) =>
-      acknowledgePushMessages(dependencies, caller.sessionId, body.ids),
+      acknowledgePushes(dependencies, caller.sessionId, body.ids),
   }),
   defineRoute({
     method: 'get',

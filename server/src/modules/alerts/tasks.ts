@@ -1,6 +1,6 @@
 import { EVERY_MINUTE, type Task } from '../../jobs/task.ts';
 import { deliverAlerts } from './deliver-alerts.ts';
-import { prunePushMessages } from './push-sender.ts';
+import { prunePushes } from './push-sender.ts';
 import { createReminders, REMINDER_HOUR } from './reminders.ts';
 
 export const alertTasks: Task[] = [
@@ -21,5 +21,5 @@ export const alertTasks: Task[] = [
     schedule: EVERY_MINUTE,
     run: (dependencies, abortSignal) => deliverAlerts(dependencies, 'email', abortSignal),
   },
-  { name: 'prune-push-messages', schedule: '23 3 * * *', run: prunePushMessages },
+  { name: 'prune-pushes', schedule: '23 3 * * *', run: prunePushes },
 ];
