@@ -37,10 +37,27 @@ describe('chunkedStorage', () => {
     expect(await getStoredValues()).toEqual(['short']);
   });
 
-  it('keeps the previous value when the next one would fill the store', async () => {
+  it('keeps the previous value when the write fails', async () => {
+    await chunkedStorage.setItem('cache', 'previous');
+    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await expect(chunkedStorage.setItem('cache', 'next')).rejects.toThrow('full');
+    expect(await chunkedStorage.getItem('cache')).toBe('previous');
+  });
+
+  it('removes a value whose write is still in progress', async () => {
+    await Promise.all([
+      chunkedStorage.setItem('cache', 'value'),
+      chunkedStorage.removeItem('cache'),
+    ]);
+
+    expect(await getStoredValues()).toEqual([]);
+  });
+
+  it('keeps the previous value when the next one exceeds the length limit', async () => {
     await chunkedStorage.setItem('cache', 'previous');
 
-    await expect(chunkedStorage.setItem('cache', 'a'.repeat(5_000_001))).rejects.toThrow(
+    await expect(chunkedStorage.setItem('cache', 'a'.repeat(15_000_001))).rejects.toThrow(
       RangeError,
     );
     expect(await chunkedStorage.getItem('cache')).toBe('previous');

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // Android reads at most 2 MB an entry, and a UTF-16 code unit takes up to 3 bytes.
 const CHUNK_LENGTH = 500_000;
-// Android holds 6 MB in all. The remainder is reserved for the session and preferences.
-const MAX_VALUE_LENGTH = 10 * CHUNK_LENGTH;
+// At most 45 MB, which fits the Android database size that app.config.ts sets.
+const MAX_CHUNK_COUNT = 30;
 
 function splitIntoChunks(value: string): string[] {
   const chunks = [];
@@ -17,33 +17,34 @@ function splitIntoChunks(value: string): string[] {
   return chunks;
 }
 
-async function getChunkKeys(key: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((storedKey) => storedKey.startsWith(`${key}:`)).sort();
+function getChunkKey(key: string, index: number): string {
+  return `${key}:${String(index).padStart(2, '0')}`;
 }
 
-/** AsyncStorage for values that exceed Android's entry limit. Chunk `n` is at `<key>:<n>`. */
+function getChunkKeys(key: string): string[] {
+  return Array.from({ length: MAX_CHUNK_COUNT }, (_, index) => getChunkKey(key, index));
+}
+
+/**
+ * AsyncStorage for values that exceed Android's entry limit. A write queues all of its native
+ * calls before it awaits any, so a later removal cannot run between them.
+ */
 export const chunkedStorage = {
   async getItem(key: string): Promise<string | null> {
-    const entries = await AsyncStorage.multiGet(await getChunkKeys(key));
-    return entries.map(([, chunk]) => chunk).join('') || null;
+    const entries = await AsyncStorage.multiGet(getChunkKeys(key));
+    return entries.map(([, chunk]) => chunk ?? '').join('') || null;
   },
 
   async setItem(key: string, value: string): Promise<void> {
-    if (value.length > MAX_VALUE_LENGTH) {
-      throw new RangeError(`Value length ${value.length} exceeds ${MAX_VALUE_LENGTH}`);
+    const chunks = splitIntoChunks(value);
+    if (chunks.length > MAX_CHUNK_COUNT) {
+      throw new RangeError(`value needs ${chunks.length} chunks; the limit is ${MAX_CHUNK_COUNT}`);
     }
-    const entries = splitIntoChunks(value).map((chunk, index): [string, string] => [
-      `${key}:${String(index).padStart(2, '0')}`,
-      chunk,
+    await Promise.all([
+      AsyncStorage.multiSet(chunks.map((chunk, index) => [getChunkKey(key, index), chunk])),
+      AsyncStorage.multiRemove(getChunkKeys(key).slice(chunks.length)),
     ]);
-    // Removing first frees the space, so that two copies never have to fit together.
-    await chunkedStorage.removeItem(key);
-    await AsyncStorage.multiSet(entries);
   },
 
-  async removeItem(key: string): Promise<void> {
-    const chunkKeys = await getChunkKeys(key);
-    if (chunkKeys.length > 0) await AsyncStorage.multiRemove(chunkKeys);
-  },
+  removeItem: (key: string) => AsyncStorage.multiRemove(getChunkKeys(key)),
 };
