@@ -194,6 +194,35 @@ describe('token refresh', () => {
     await expect(api.get('/me')).rejects.toBeInstanceOf(ApiError);
     expect(await api.sessionStore.load()).toBeNull();
   });
+
+  it('repeats a refresh at once when its reply is lost', async () => {
+    const { api, server } = await createClientWithRejectedToken();
+    const timeout = new AxiosError('Timeout', AxiosError.ECONNABORTED);
+    const handleRefresh = jest.fn(() => buildTokens()).mockRejectedValueOnce(timeout);
+    server.on('post', '/auth/refresh', handleRefresh);
+
+    expect(await api.get('/me')).toEqual(server.state.me);
+  });
+
+  it('does not send a request as the account that signed in during its refresh', async () => {
+    const server = createFakeServer();
+    const api = await createSignedInClient(server.adapter, buildTokens({ lifetimeSeconds: 0 }));
+    server.on('post', '/auth/refresh', () =>
+      api.sessionStore.save(buildTokens({ userId: 'user-2' })).then(() => buildTokens()),
+    );
+
+    await expect(api.get('/me')).rejects.toBeInstanceOf(ApiError);
+    expect(server.getRequests('get', '/me')).toEqual([]);
+  });
+
+  it('sends a public request without refreshing an expired access token', async () => {
+    const server = createFakeServer();
+    const api = await createSignedInClient(server.adapter, buildTokens({ lifetimeSeconds: 0 }));
+
+    await api.post('/auth/sign-out', { body: { refreshToken: 'token' }, isPublic: true });
+
+    expect(server.getRequests('post', '/auth/refresh')).toEqual([]);
+  });
 });
 
 describe('session storage', () => {

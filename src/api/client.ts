@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create, type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { convertAxiosError, isApiError, NetworkError } from './errors';
+import { ApiError, convertAxiosError, isApiError, NetworkError } from './errors';
 import { createSessionStore, type Session, type Tokens } from './session-store';
 import type { Method, Path, RequestInput, ResponseBody } from './types';
 
@@ -13,6 +13,8 @@ type RequestOptions = {
   headers?: Record<string, string>;
   /** Sends the last ETag of this URL, and returns the previous body when the answer is 304. */
   isConditional?: boolean;
+  /** Sends no access token, and so never waits for a refresh. */
+  isPublic?: boolean;
 };
 
 type RequestArguments<Input> = object extends Input
@@ -45,7 +47,7 @@ export function createApiClient({ baseUrl, adapter }: { baseUrl: string; adapter
     if (!sessionStore.getSnapshot()) conditionalResponses.clear();
   });
 
-  async function send<Body>(config: AxiosRequestConfig, session?: Session | null) {
+  async function send<Body>(config: AxiosRequestConfig, session?: Session) {
     const authorization = session && { Authorization: `Bearer ${session.accessToken}` };
     try {
       const response = await http.request<Body, AxiosResponse<Body>>({
@@ -63,14 +65,23 @@ export function createApiClient({ baseUrl, adapter }: { baseUrl: string; adapter
     }
   }
 
+  function requestTokens(refreshToken: string) {
+    const config = { method: 'post', url: '/auth/refresh', data: { refreshToken } };
+    // If only the reply was lost, the server accepts refreshToken for just 60 more seconds. The
+    // next request of a background task comes later than that, and would end the session.
+    return send<Tokens>(config).catch((error: unknown) => {
+      if (error instanceof NetworkError) return send<Tokens>(config);
+      throw error;
+    });
+  }
+
   async function rotateTokens() {
     const session = await sessionStore.load();
     if (!session) return;
     // The user can sign out while the request is in flight; its result must then be ignored.
     const isSessionCurrent = () => sessionStore.getSnapshot() === session;
     try {
-      const data = { refreshToken: session.refreshToken };
-      const response = await send<Tokens>({ method: 'post', url: '/auth/refresh', data });
+      const response = await requestTokens(session.refreshToken);
       if (isSessionCurrent()) await sessionStore.save(response.data);
     } catch (error) {
       // Only a rejection ends the session. A timeout or 5xx keeps it for a later attempt.
@@ -86,20 +97,24 @@ export function createApiClient({ baseUrl, adapter }: { baseUrl: string; adapter
   }
 
   async function sendAuthorized<Body>(config: AxiosRequestConfig) {
-    const storedSession = await sessionStore.load();
-    if (storedSession && storedSession.accessTokenExpiresAt <= Date.now()) await refreshSession();
+    const session = await sessionStore.load();
+    if (!session) return send<Body>(config);
 
-    const session = sessionStore.getSnapshot();
-    try {
-      return await send<Body>(config, session);
-    } catch (error) {
-      if (!session || !isApiError(error, 401)) throw error;
-      if (sessionStore.getSnapshot() === session) await refreshSession();
-
-      const nextSession = sessionStore.getSnapshot();
-      if (nextSession?.userId !== session.userId) throw error;
-      return send<Body>(config, nextSession);
+    if (session.accessTokenExpiresAt > Date.now()) {
+      try {
+        return await send<Body>(config, session);
+      } catch (error) {
+        if (!isApiError(error, 401)) throw error;
+      }
     }
+
+    if (sessionStore.getSnapshot() === session) await refreshSession();
+    const refreshedSession = sessionStore.getSnapshot();
+    // A request is never sent as another account that has signed in meanwhile.
+    if (refreshedSession?.userId !== session.userId) {
+      throw new ApiError({ status: 401, code: 'unauthenticated', detail: 'Sign in to continue.' });
+    }
+    return send<Body>(config, refreshedSession);
   }
 
   async function sendConditional<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
@@ -112,13 +127,18 @@ export function createApiClient({ baseUrl, adapter }: { baseUrl: string; adapter
     return response;
   }
 
+  function selectSender({ isPublic, isConditional }: RequestOptions): typeof sendAuthorized {
+    if (isPublic) return send;
+    return isConditional ? sendConditional : sendAuthorized;
+  }
+
   function createMethod<M extends Method>(method: M) {
     return async <P extends Path<M>>(
       template: P,
       ...[options]: RequestArguments<RequestInput<M, P>>
     ): Promise<ResponseBody<M, P>> => {
       const input: UntypedInput & RequestOptions = options ?? {};
-      const sendRequest = input.isConditional ? sendConditional : sendAuthorized;
+      const sendRequest = selectSender(input);
       const response = await sendRequest<ResponseBody<M, P>>({
         method,
         url: interpolatePath(template, input.path),

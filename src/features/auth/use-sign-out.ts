@@ -16,7 +16,7 @@ export function useSignOut() {
       const session = await api.sessionStore.load();
       if (!session) return;
       const body = { refreshToken: session.refreshToken };
-      await api.post('/auth/sign-out', { body, timeoutMs: SIGN_OUT_TIMEOUT_MS });
+      await api.post('/auth/sign-out', { body, isPublic: true, timeoutMs: SIGN_OUT_TIMEOUT_MS });
     },
     onSettled: () => api.sessionStore.clear(),
   });
