@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
 import { buildMe, buildStudio, buildTokens } from '../test/api/account-factory';
@@ -13,6 +14,9 @@ import {
   renderApp,
   waitForCachedText,
 } from '../test/render-app';
+import { App } from './app';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 const findSignInButton = () => screen.findByRole('button', { name: 'Continue with Google' });
 
@@ -53,7 +57,7 @@ describe('without a connection', () => {
     const { restart } = await renderAppWithCachedTour();
     setAirplaneMode(true);
     await restart();
-    await waitForCachedText('"errorUpdateCount":1');
+    await screen.findByText("You're offline");
 
     await restart();
 
@@ -210,6 +214,17 @@ describe('navigation', () => {
 });
 
 describe('render errors', () => {
+  it('hides the splash screen when the first render fails', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    SplashScreen.hide.mockClear();
+
+    render(<App services={{}} />);
+
+    await screen.findByText('Something went wrong');
+    consoleError.mockRestore();
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+
   it('shows an error screen whose Retry reloads the data', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
     const server = createFakeServer({ studio: buildStudio({ name: { isRenderable: false } }) });

@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
 import { cachePersister } from '@/api/cache-persister';
@@ -8,6 +9,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  // After an error in the first render, the effect that hides the splash screen never runs.
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   // The cached data may be what failed to render, so the retry starts without it.

@@ -47,6 +47,12 @@ export function getErrorMessage(error: unknown): string {
   return isUserFacing ? error.message : UNEXPECTED_ERROR_MESSAGE;
 }
 
+/** Returns the server's validation message for `field`, if `error` holds one. */
+export function getFieldErrorMessage(error: unknown, field: string): string | undefined {
+  if (!isApiError(error)) return undefined;
+  return error.problem.errors?.find((fieldError) => fieldError.field === field)?.message;
+}
+
 /** Converts an axios failure to `ApiError` or `NetworkError`. Cancellations pass through. */
 export function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;

@@ -39,6 +39,22 @@ describe('Studio set-up', () => {
     expect(server.getRequests('post', '/auth/refresh')).toHaveLength(1);
   });
 
+  it("creates the studio in UTC when the server refuses the device's time zone", async () => {
+    const server = createNewUserServer();
+    const errors = [{ field: 'timeZone', message: 'Choose a time zone from the list.' }];
+    server.on('post', '/studios', ({ body }) => {
+      if (body.timeZone !== 'UTC') throw createProblem(400, 'Invalid.', { errors });
+      server.state.me = buildMe();
+      return server.state.studio;
+    });
+    await renderApp({ server });
+    await fillField('Studio name', 'North Lens');
+
+    await press('Create studio');
+
+    expect(await findAttentionTab()).toBeOnTheScreen();
+  });
+
   it('stops suggesting a slug once the user has edited it', async () => {
     await renderApp({ server: createNewUserServer() });
     await fillField('Gallery address', 'nl-360');

@@ -2,6 +2,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 
 import { ME_QUERY_KEY } from '@/api/account';
+import type { ApiClient } from '@/api/client';
+import { getFieldErrorMessage } from '@/api/errors';
 import { useApi } from '@/api/use-api';
 import { RECEIVED_INVITES_KEY } from '@/features/members/queries';
 
@@ -22,12 +24,22 @@ function useReloadAccount() {
     ]);
 }
 
+/** Set-up has no time zone field, so a device zone that the server refuses becomes UTC. */
+async function createStudio(api: ApiClient, values: StudioFormValues) {
+  const postStudio = (timeZone: string) => api.post('/studios', { body: { ...values, timeZone } });
+  try {
+    return await postStudio(getCalendars()[0].timeZone ?? 'UTC');
+  } catch (error) {
+    if (getFieldErrorMessage(error, 'timeZone')) return postStudio('UTC');
+    throw error;
+  }
+}
+
 export function useCreateStudio() {
   const api = useApi();
   return useMutation({
     meta: { isErrorHandled: true },
-    mutationFn: (values: StudioFormValues) =>
-      api.post('/studios', { body: { ...values, timeZone: getCalendars()[0].timeZone ?? 'UTC' } }),
+    mutationFn: (values: StudioFormValues) => createStudio(api, values),
     onSettled: useReloadAccount(),
   });
 }
