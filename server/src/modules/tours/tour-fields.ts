@@ -2,10 +2,13 @@ import { eq, max } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/queries.ts';
 import { tours, type TourRow } from '../../db/schema/tours.ts';
 import { createFieldError } from '../../http/errors.ts';
+import { countDaysBetween } from '../../lib/calendar-date.ts';
 import { DEFAULT_CURRENCY, parsePrice } from '../../lib/money.ts';
-import type { StudioContext } from '../studios/studio-context.ts';
+import type { Studio, StudioContext } from '../studios/studio-context.ts';
 import type { TourChanges } from './schemas.ts';
-import { createTermEnd, getInvoiceTerm } from './terms.ts';
+import { createTermEnd, getInvoiceTerm, isBilled } from './terms.ts';
+
+const SHORTEST_TERM_DAYS = 28;
 
 /** The columns that adding, editing and bulk editing all write. */
 export type TourFields = Pick<
@@ -58,6 +61,19 @@ function resolvePrice(tour: TourFields, changes: TourChanges) {
   return { renewalPrice: result.price, currency };
 }
 
+function resolveInvoiceTerm(studio: Studio, tour: TourFields, changes: TourChanges) {
+  const { termEndDate = tour.termEndDate, invoiceStatus } = changes;
+  if (invoiceStatus) return getInvoiceTerm(studio, { termEndDate, invoiceStatus });
+  if (termEndDate === tour.termEndDate || tour.invoiceTerm === 'current') return tour.invoiceTerm;
+
+  // Moving the end date by a whole term, or out of the renewal window, uses up a bill for the next
+  // term. If the bill stayed 'next', it would pass as the following renewal's too.
+  const addedDayCount =
+    termEndDate && tour.termEndDate ? countDaysBetween(tour.termEndDate, termEndDate) : 0;
+  if (isBilled(tour.invoiceStatus) && addedDayCount >= SHORTEST_TERM_DAYS) return 'current';
+  return getInvoiceTerm(studio, { termEndDate, invoiceStatus: tour.invoiceStatus });
+}
+
 /** galleryOrder is the position that the tour takes if this change adds it to the gallery. */
 export function applyTourChanges(
   { studio }: StudioContext,
@@ -77,10 +93,6 @@ export function applyTourChanges(
   const { termAnchorDay, termEndSetOn } = isTermEndChanged
     ? createTermEnd(studio, termEndDate)
     : tour;
-  // Moving the end date out of the renewal window uses up a bill for the next term. If the bill
-  // stayed 'next', it would pass as the following renewal's too.
-  const isInvoiceTermOutdated =
-    changes.invoiceStatus !== undefined || (isTermEndChanged && tour.invoiceTerm === 'next');
 
   return {
     clientId,
@@ -90,9 +102,7 @@ export function applyTourChanges(
     termMonths,
     ...resolvePrice(tour, changes),
     invoiceStatus,
-    invoiceTerm: isInvoiceTermOutdated
-      ? getInvoiceTerm(studio, { termEndDate, invoiceStatus })
-      : tour.invoiceTerm,
+    invoiceTerm: resolveInvoiceTerm(studio, tour, changes),
     inGallery,
     galleryOrder: inGallery && !tour.inGallery ? galleryOrder : tour.galleryOrder,
     isArchived,

@@ -87,6 +87,17 @@ describe('PATCH /tours/{id}', () => {
     expect(response.body.health).toBe(expectedHealth);
   });
 
+  it.each([
+    ['uses up a payment when the end date moves by a whole term', '2020-02-01', 'current'],
+    ['keeps a payment for the next term when the end date is corrected', '2020-01-08', 'next'],
+  ])('%s inside the renewal window', async (_description, termEndDate, expectedTerm) => {
+    const fields = { termEndDate: '2020-01-01', invoiceStatus: 'paid' };
+
+    const response = await patchNewTour(fields, { termEndDate });
+
+    expect(response.body.invoiceTerm).toBe(expectedTerm);
+  });
+
   it('puts a tour at the end of the gallery', async () => {
     const owner = await createOwner();
     const tour = await createTour(owner);
