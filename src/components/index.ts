@@ -4,6 +4,7 @@ export { Card } from './card';
 export { Checkbox } from './checkbox';
 export { ChipRow } from './chip';
 export { copyText } from './copy-text';
+export { FactList, type Fact } from './fact-list';
 export { FadeIn } from './fade-in';
 export type { FieldProps } from './fields/field-cell';
 export { FieldGroup, FieldRow } from './fields/field-group';

@@ -1,7 +1,6 @@
 import type { Me, Studio } from '@/api/account';
+import type { Fact } from '@/components';
 import { formatCount } from '@/lib/pluralize';
-
-import type { Fact } from './components/fact-list';
 
 function listMemberFacts(studio: Studio): Fact[] {
   return [

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Platform, View } from 'react-native';
 
 import { showError } from '@/api/show-error';
-import { Button, Card, IconButton, showErrorToast, showToast, Text } from '@/components';
+import { Button, Card, copyText, IconButton, showErrorToast, Text } from '@/components';
 import { useServices } from '@/services/services';
 
 export function CalendarLinkCard({ url }: { url: string }) {
@@ -11,7 +10,6 @@ export function CalendarLinkCard({ url }: { url: string }) {
   // Android's calendar apps do not subscribe to webcal links.
   const canSubscribe = Platform.OS !== 'android';
 
-  const copyLink = () => setStringAsync(url).then(() => showToast('Link copied'), showError);
   const subscribe = () =>
     openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
       showErrorToast('No calendar app opened the link. Copy it instead.'),
@@ -41,7 +39,7 @@ export function CalendarLinkCard({ url }: { url: string }) {
         label="Copy link"
         icon="copy-outline"
         variant={canSubscribe ? 'secondary' : 'primary'}
-        onPress={copyLink}
+        onPress={() => copyText(url, 'Link copied')}
       />
     </Card>
   );

@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/api/errors';
 import {
   EmptyState,
   ErrorState,
+  FactList,
   Notice,
   OfflineBanner,
   ScreenHeader,
@@ -13,8 +14,8 @@ import {
   SectionHeader,
   Skeleton,
   SkeletonList,
+  type Fact,
 } from '@/components';
-import { FactList, type Fact } from '@/features/settings/components/fact-list';
 
 import { CalendarLinkActions } from '../components/calendar-link-actions';
 import { CalendarLinkCard } from '../components/calendar-link-card';

@@ -8,6 +8,7 @@ import {
   Card,
   EmptyState,
   ErrorState,
+  FactList,
   OfflineBanner,
   ScreenHeader,
   ScrollScreen,
@@ -15,8 +16,8 @@ import {
   Skeleton,
   SkeletonList,
   SwitchRow,
+  type Fact,
 } from '@/components';
-import { FactList, type Fact } from '@/features/settings/components/fact-list';
 
 import { LockedAlerts } from '../components/locked-alerts';
 import { useEmailAlerts, useSetEmailAlerts } from '../settings-queries';

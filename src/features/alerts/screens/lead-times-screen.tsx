@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStudio, type Studio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { showError } from '@/api/show-error';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import {
   Button,
   DiscardSheet,
@@ -41,7 +42,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
   const form = useLeadTimesForm(studio.reminderLeadDays);
   const guard = useDiscardGuard(form.isDirty);
   const updateStudio = useUpdateStudio();
-  const isDisabled = isOffline || studio.isReadOnly;
+  const isDisabled = !useCanEditStudio();
 
   function finishSave() {
     playHaptic();

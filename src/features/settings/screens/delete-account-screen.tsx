@@ -8,6 +8,7 @@ import { getErrorMessage } from '@/api/errors';
 import {
   Button,
   ConfirmSheet,
+  FactList,
   Notice,
   OfflineBanner,
   ScreenHeader,
@@ -15,7 +16,6 @@ import {
   SectionHeader,
 } from '@/components';
 
-import { FactList } from '../components/fact-list';
 import { listDeletionFacts } from '../deletion-facts';
 import { useDeleteAccount } from '../queries';
 

@@ -1,6 +1,4 @@
-import { Card, ScreenHeader, ScrollScreen, Text } from '@/components';
-
-import { FactList, type Fact } from '../components/fact-list';
+import { Card, FactList, ScreenHeader, ScrollScreen, Text, type Fact } from '@/components';
 
 const FACTS: Fact[] = [
   {

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
-import { IconCircle, Text, type IconName } from '@/components';
 import type { Tone } from '@/theme/tokens';
+
+import { IconCircle, type IconName } from './icon';
+import { Text } from './text';
 
 export type Fact = { icon: IconName; title: string; text: string; tone?: Tone };
 
