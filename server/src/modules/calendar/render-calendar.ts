@@ -1,14 +1,18 @@
-import { REMINDER_HOUR } from '../alerts/reminders.ts';
 import { formatDaysLeft } from '../alerts/messages.ts';
-import { escapeText, joinContentLines } from './content-lines.ts';
+import { REMINDER_HOUR } from '../alerts/reminders.ts';
+import { formatTextProperty } from './text-property.ts';
+
+const CRLF = '\r\n';
 
 export interface CalendarTour {
   id: string;
   title: string;
   url: string;
   clientName: string | null;
+  /** An iCalendar DATE, such as 20270301. */
   termEndDate: string;
-  updatedAt: Date;
+  /** An iCalendar DATE-TIME, such as 20270110T120000Z. */
+  updatedAt: string;
 }
 
 interface CalendarStudio {
@@ -22,42 +26,43 @@ function formatTrigger(leadDays: number): string {
 }
 
 function renderAlarm(leadDays: number): string {
-  return joinContentLines([
+  return [
     'BEGIN:VALARM',
     'ACTION:DISPLAY',
     `TRIGGER:${formatTrigger(leadDays)}`,
-    `DESCRIPTION:The hosting term ends ${formatDaysLeft(leadDays)}`,
+    formatTextProperty('DESCRIPTION', `The hosting term ends ${formatDaysLeft(leadDays)}`),
     'END:VALARM',
-  ]);
+  ].join(CRLF);
 }
 
 /** The UID is the tour's, so a renewal moves its event. A date without DTEND lasts one day. */
-function renderEvent(tour: CalendarTour, alarms: string): string {
+function renderEvent(tour: CalendarTour, alarms: string[]): string {
   const description = tour.clientName ? `Invoice ${tour.clientName}\n${tour.url}` : tour.url;
-  const properties = joinContentLines([
+  return [
     'BEGIN:VEVENT',
     `UID:${tour.id}`,
-    `DTSTAMP:${tour.updatedAt.toISOString().replace(/[-:]|\.\d+/g, '')}`,
-    `DTSTART;VALUE=DATE:${tour.termEndDate.replaceAll('-', '')}`,
-    `SUMMARY:Term ends: ${escapeText(tour.title)}`,
-    `DESCRIPTION:${escapeText(description)}`,
+    `DTSTAMP:${tour.updatedAt}`,
+    `DTSTART;VALUE=DATE:${tour.termEndDate}`,
+    formatTextProperty('SUMMARY', `Term ends: ${tour.title}`),
+    formatTextProperty('DESCRIPTION', description),
     'TRANSP:TRANSPARENT',
-  ]);
-  return `${properties}${alarms}END:VEVENT\r\n`;
+    ...alarms,
+    'END:VEVENT',
+  ].join(CRLF);
 }
 
 export function renderCalendar(studio: CalendarStudio, tours: CalendarTour[]): string {
-  const name = escapeText(`${studio.name} renewals`);
-  const properties = joinContentLines([
+  const name = `${studio.name} renewals`;
+  const alarms = studio.reminderLeadDays.map(renderAlarm);
+  return [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
     'PRODID:-//Panokeep//Term end dates//EN',
-    `NAME:${name}`,
-    `X-WR-CALNAME:${name}`,
+    formatTextProperty('NAME', name),
+    formatTextProperty('X-WR-CALNAME', name),
     'REFRESH-INTERVAL;VALUE=DURATION:PT6H',
     'X-PUBLISHED-TTL:PT6H',
-  ]);
-  const alarms = studio.reminderLeadDays.map(renderAlarm).join('');
-  const events = tours.map((tour) => renderEvent(tour, alarms)).join('');
-  return `${properties}${events}END:VCALENDAR\r\n`;
+    ...tours.map((tour) => renderEvent(tour, alarms)),
+    `END:VCALENDAR${CRLF}`,
+  ].join(CRLF);
 }

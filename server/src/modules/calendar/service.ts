@@ -46,8 +46,8 @@ function listDatedTours(db: Database, studioId: string): Promise<CalendarTour[]>
       title: tours.title,
       url: tours.url,
       clientName: clients.name,
-      termEndDate: sql<string>`${tours.termEndDate}`,
-      updatedAt: tours.updatedAt,
+      termEndDate: sql<string>`to_char(${tours.termEndDate}, 'YYYYMMDD')`,
+      updatedAt: sql<string>`to_char(${tours.updatedAt} at time zone 'UTC', 'YYYYMMDD"T"HH24MISS"Z"')`,
     })
     .from(tours)
     .leftJoin(clients, eq(clients.id, tours.clientId))

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { expect, it } from 'vitest';
-import { escapeText, joinContentLines } from './content-lines.ts';
+import { formatTextProperty } from './text-property.ts';
 
 const SETTINGS = { seed: 5545 };
 
@@ -12,7 +12,7 @@ const textArbitrary = fc.string({
 });
 
 function renderEvent(summary) {
-  return joinContentLines(['BEGIN:VEVENT', `SUMMARY:${escapeText(summary)}`, 'END:VEVENT']);
+  return ['BEGIN:VEVENT', formatTextProperty('SUMMARY', summary), 'END:VEVENT'].join('\r\n');
 }
 
 function parseSummary(text) {
