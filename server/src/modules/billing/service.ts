@@ -6,14 +6,15 @@ import { planEnum, studios } from '../../db/schema/studios.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Member } from '../auth/caller.ts';
-import { PLAN_LIMITS, type Plan } from '../plans/plans.ts';
+import { enqueueMonitoring } from '../health-checks/enqueue-monitoring.ts';
+import { hasPlanExpired, PLAN_LIMITS, type Plan } from '../plans/plans.ts';
 import { getStudio } from '../studios/service.ts';
 import { changeStudio, type StudioContext } from '../studios/studio-context.ts';
 import type { VerifiedReceipt } from './receipt-verifier.ts';
 
 const PLANS_ASCENDING = planEnum.enumValues;
 
-export interface Entitlement {
+interface Entitlement {
   plan: Plan;
   /** Null never expires. */
   expiresAt: Date | null;
@@ -28,6 +29,7 @@ async function writeEntitlement(db: Database, studioId: string, { plan, expiresA
     .update(studios)
     .set({ plan, planExpiresAt: plan === 'free' ? null : expiresAt })
     .where(eq(studios.id, studioId));
+  if (PLAN_LIMITS[plan].hasPaidFeatures) await enqueueMonitoring(db);
 }
 
 /** Binds the transaction to the studio. Returns false when the studio has presented it before. */
@@ -75,7 +77,10 @@ export async function applyReceipt(dependencies: Dependencies, owner: Member, re
     }
     const isApplicable = await isReceiptApplicable(context, receipt);
     const isFirstUse = await claimPurchase(context, receipt);
-    if (isApplicable && isFirstUse) await writeEntitlement(context.db, owner.studioId, receipt);
+    // A replayed receipt counts only when it outlasts an expired plan, so that no paid time is lost.
+    if (isApplicable && (isFirstUse || hasPlanExpired(context.studio, context.now))) {
+      await writeEntitlement(context.db, owner.studioId, receipt);
+    }
     return getStudio(context, owner);
   });
 }

@@ -25,8 +25,12 @@ export class PlanLimitError extends ApiError {
   }
 }
 
+export function hasPlanExpired({ planExpiresAt }: Pick<StudioRow, 'planExpiresAt'>, now: Date) {
+  return planExpiresAt !== null && planExpiresAt <= now;
+}
+
 export function getEffectivePlan(studio: Pick<StudioRow, 'plan' | 'planExpiresAt'>, now: Date) {
-  return studio.planExpiresAt && studio.planExpiresAt <= now ? 'free' : studio.plan;
+  return hasPlanExpired(studio, now) ? 'free' : studio.plan;
 }
 
 /** The SQL form of hasPaidFeatures, for a query that joins `studios`. */
