@@ -73,16 +73,27 @@ export async function updateClient(context: StudioContext, id: string, changes: 
     .then(getOnlyRow, rethrowNameConflict);
 }
 
+async function reassignTours({ db, now }: StudioContext, fromId: string, toId: string | null) {
+  // Jobs lock tours in id order. An update alone locks them in scan order, which can deadlock.
+  await db
+    .select({ id: tours.id })
+    .from(tours)
+    .where(eq(tours.clientId, fromId))
+    .orderBy(tours.id)
+    .for('no key update');
+  await db.update(tours).set({ clientId: toId, updatedAt: now }).where(eq(tours.clientId, fromId));
+}
+
 /** reassignTo is the id of the client who takes over the tours, or 'none' to leave them without. */
 export async function deleteClient(context: StudioContext, id: string, reassignTo?: string) {
-  const { db, studio, now } = context;
+  const { db, studio } = context;
   const client = await getClient(context, id);
   assertPaidFeature(studio, FEATURE_NAME);
 
   if (reassignTo === id) throw createFieldError('reassignTo', 'Choose another client.');
   if (reassignTo) {
     const clientId = reassignTo === 'none' ? null : (await getClient(context, reassignTo)).id;
-    await db.update(tours).set({ clientId, updatedAt: now }).where(eq(tours.clientId, id));
+    await reassignTours(context, id, clientId);
   } else if ((await db.$count(tours, eq(tours.clientId, id))) > 0) {
     const detail = `${client.name} still has tours. Reassign them first.`;
     throw new ApiError(409, 'client_has_tours', detail);
