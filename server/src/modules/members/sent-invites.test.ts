@@ -1,4 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { captureLogLines } from '../../../test/alerts.ts';
 import { context } from '../../../test/context.ts';
 import {
   createMember,
@@ -7,10 +8,7 @@ import {
   setStudioColumns,
 } from '../../../test/factories.ts';
 import { createInvite, createTeamOwner, listEmails, postInvite } from '../../../test/members.ts';
-
-function failNextEmail() {
-  vi.spyOn(context.mailer, 'send').mockRejectedValueOnce(new Error('550 Mailbox unavailable'));
-}
+import { startSmtpServer } from '../../../test/smtp-server.ts';
 
 function inviteMany(owner, inviteCount) {
   return Promise.all(
@@ -29,15 +27,18 @@ describe('POST /invites', () => {
     expect(await listEmails(owner, '/invites')).toEqual(['jo@example.com']);
   });
 
-  it('e-mails the invitation', async () => {
-    const invite = await createInvite(await createTeamOwner({ email: 'maya.chen@example.com' }));
+  it('e-mails the invitation over SMTP', async () => {
+    const mailbox = await startSmtpServer();
+    const owner = await createTeamOwner({ email: 'maya.chen@example.com', name: 'Café Lens' });
+
+    const invite = await createInvite(owner);
 
     expect(invite.isEmailSent).toBe(true);
-    expect(context.mailer.messages).toMatchObject([
+    expect(mailbox.emails).toMatchObject([
       {
-        to: 'jo@example.com',
-        subject: 'Maya Chen invited you to North Lens on Panokeep',
-        text: expect.stringContaining('continue with Google as jo@example.com'),
+        to: [{ address: 'jo@example.com' }],
+        subject: 'Maya Chen invited you to Café Lens on Panokeep',
+        text: expect.stringContaining('as jo@example.com, and tap “Join Café Lens”'),
       },
     ]);
   });
@@ -55,9 +56,21 @@ describe('POST /invites', () => {
     );
   });
 
-  it('keeps the invite when the e-mail fails', async () => {
+  it('logs a refused e-mail without the address', async () => {
+    const logLines = captureLogLines();
+    const mailbox = await startSmtpServer();
+    mailbox.isFull = true;
+
+    await createInvite(await createTeamOwner());
+
+    expect(logLines.join()).toContain('Invitation e-mail failed');
+    expect(logLines.join()).not.toContain('jo@example.com');
+  });
+
+  it('keeps the invite when the SMTP server refuses the e-mail', async () => {
     const owner = await createTeamOwner();
-    failNextEmail();
+    const mailbox = await startSmtpServer();
+    mailbox.isFull = true;
 
     await createInvite(owner);
 
@@ -151,19 +164,22 @@ describe('GET /invites', () => {
 describe('POST /invites/{id}/resend', () => {
   it('sends an e-mail that failed before', async () => {
     const owner = await createTeamOwner();
-    failNextEmail();
+    const mailbox = await startSmtpServer();
+    mailbox.isFull = true;
     const invite = await createInvite(owner);
+    mailbox.isFull = false;
 
     await owner.post(`/invites/${invite.id}/resend`).expect(204);
 
-    expect(context.mailer.messages).toHaveLength(1);
+    expect(mailbox.emails).toHaveLength(1);
     expect((await owner.get('/invites')).body.items[0].isEmailSent).toBe(true);
   });
 
   it('returns 503 when the e-mail fails', async () => {
     const owner = await createTeamOwner();
     const invite = await createInvite(owner);
-    failNextEmail();
+    const mailbox = await startSmtpServer();
+    mailbox.isFull = true;
 
     expect((await owner.post(`/invites/${invite.id}/resend`)).body).toMatchObject({
       status: 503,
