@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
-import { STUDIO_QUERY_KEY, useMe, type Studio } from '@/api/account';
+import { STUDIO_QUERY_KEY, useMe, useStudio, type Studio } from '@/api/account';
 import type { ApiClient } from '@/api/client';
 import { showToast } from '@/components';
 import type { Entitlement, PlanId } from '@/services/billing';
@@ -26,20 +27,13 @@ function verifyEntitlement(api: ApiClient, { receipt }: Entitlement): Promise<St
   return api.post('/billing/verify', { body: { receipt } });
 }
 
-/** A change of plan refetches everything, since the plan decides what is locked or read-only. */
-function storeStudio(queryClient: QueryClient, studio: Studio): void {
-  const previousPlan = queryClient.getQueryData<Studio>(STUDIO_QUERY_KEY)?.plan;
-  queryClient.setQueryData(STUDIO_QUERY_KEY, studio);
-  if (studio.plan !== previousPlan) void queryClient.invalidateQueries();
-}
-
 export function usePurchasePlan() {
   const { api, billing } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     meta: { isErrorHandled: true },
     mutationFn: async (planId: PlanId) => verifyEntitlement(api, await billing.purchase(planId)),
-    onSuccess: (studio) => storeStudio(queryClient, studio),
+    onSuccess: (studio) => queryClient.setQueryData(STUDIO_QUERY_KEY, studio),
   });
 }
 
@@ -53,7 +47,7 @@ export function useRestorePurchases() {
       return entitlement ? verifyEntitlement(api, entitlement) : api.get('/studio');
     },
     onSuccess: (studio) => {
-      storeStudio(queryClient, studio);
+      queryClient.setQueryData(STUDIO_QUERY_KEY, studio);
       showToast(
         studio.hasPaidFeatures
           ? `Your studio is on the ${PLAN_NAMES[studio.plan]} plan`
@@ -63,11 +57,24 @@ export function useRestorePurchases() {
   });
 }
 
+/** The plan decides what is locked or read-only, and can also change away from this device. */
+function useRefetchOnPlanChange(): void {
+  const queryClient = useQueryClient();
+  const { plan } = useStudio().data;
+  const previousPlan = useRef(plan);
+  useEffect(() => {
+    if (plan !== previousPlan.current) void queryClient.invalidateQueries();
+    previousPlan.current = plan;
+  }, [plan, queryClient]);
+}
+
 /**
  * Sends the device's receipt at launch and on foreground. That brings in a subscription's renewal,
- * and a purchase whose first verification did not reach the server.
+ * and a purchase whose first verification did not reach the server. Also keeps the other queries
+ * in step with the plan.
  */
 export function useEntitlementSync(): void {
+  useRefetchOnPlanChange();
   const { api, billing } = useServices();
   const queryClient = useQueryClient();
   useQuery({
@@ -75,7 +82,9 @@ export function useEntitlementSync(): void {
     enabled: useMe().data.role === 'owner',
     queryFn: async () => {
       const entitlement = await billing.currentEntitlement();
-      if (entitlement) storeStudio(queryClient, await verifyEntitlement(api, entitlement));
+      if (entitlement) {
+        queryClient.setQueryData(STUDIO_QUERY_KEY, await verifyEntitlement(api, entitlement));
+      }
       return null;
     },
   });

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import { View } from 'react-native';
 
 import { useStudio, type Studio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
-import { Button, Notice, playHaptic, showErrorToast, showToast, Text } from '@/components';
+import { Button, Notice, openLink, playHaptic, showToast, Text } from '@/components';
 import { PurchaseError } from '@/services/billing';
 
-import { createPlanRequestUrl } from '../plan-choice';
+import { createPlanRequestUrl, isHigherPlan } from '../plan-choice';
 import {
   describeExcess,
   describePurchaseError,
@@ -49,21 +48,25 @@ function PurchaseButton({ limits }: { limits: PlanLimits }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const purchase = usePurchasePlan();
-  const excess = describeExcess(useStudio().data, limits);
+  const studio = useStudio().data;
+  const excess = describeExcess(studio, limits);
   const name = PLAN_NAMES[limits.plan];
 
   async function buyPlan() {
     // The purchase replaces this button, and `mutate` callbacks do not outlive their component.
-    const studio = await purchase.mutateAsync(limits.plan).catch(() => null);
-    if (!studio) return;
+    const updatedStudio = await purchase.mutateAsync(limits.plan).catch(() => null);
+    if (!updatedStudio) return;
     playHaptic();
-    showToast(`Your studio is on the ${PLAN_NAMES[studio.plan]} plan`);
+    showToast(`Your studio is on the ${PLAN_NAMES[updatedStudio.plan]} plan`);
     if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
     <>
       {purchase.error && <PurchaseErrorNotice error={purchase.error} />}
+      {isHigherPlan(studio.plan, limits.plan) && (
+        <Caption text={`${name} replaces your ${PLAN_NAMES[studio.plan]} plan at once.`} />
+      )}
       {excess !== '' && <Caption text={`On ${name}, ${excess} will be read-only.`} />}
       <Button
         label={`Continue with ${name}`}
@@ -80,9 +83,8 @@ function ContactButton({ catalog: { contactEmail }, limits }: PlanActionProps) {
   const contact = contactEmail ?? 'whoever runs Panokeep for you';
 
   function writeRequest(address: string) {
-    openURL(createPlanRequestUrl(address, studio, limits.plan)).catch(() =>
-      showErrorToast(`No mail app was found. Write to ${address}.`),
-    );
+    const url = createPlanRequestUrl(address, studio, limits.plan);
+    openLink(url, `No mail app was found. Write to ${address}.`);
   }
 
   return (

@@ -5,9 +5,16 @@ import { createBilling } from '@/services/billing';
 
 import { buildMe, buildStudio } from '../../../../test/api/account-factory';
 import { createFakeServer, createProblem } from '../../../../test/api/fake-server';
+import { buildTour } from '../../../../test/api/tour-factory';
 import { buildEntitlement, createFakeBilling } from '../../../../test/fake-billing';
 import { setAirplaneMode } from '../../../../test/network';
-import { getCurrentRoute, navigate, press, renderApp } from '../../../../test/render-app';
+import {
+  fillField,
+  getCurrentRoute,
+  navigate,
+  press,
+  renderApp,
+} from '../../../../test/render-app';
 
 function renderPlans({ studio = {}, role = 'owner', params, billing = createFakeBilling() } = {}) {
   const server = createFakeServer({
@@ -52,6 +59,14 @@ describe('comparison', () => {
     await press('Pro', 'radio');
 
     expect(screen.getByText('On Pro, 150 tours and 1 member will be read-only.')).toBeOnTheScreen();
+  });
+
+  it('says that a lower plan replaces the current one at once', async () => {
+    await renderPlans({ studio: { plan: 'studio' } });
+
+    await press('Pro', 'radio');
+
+    expect(screen.getByText('Pro replaces your Studio plan at once.')).toBeOnTheScreen();
   });
 
   it('says when a paid plan returns to Free', async () => {
@@ -170,6 +185,31 @@ describe('restore', () => {
     await navigate('Plans');
 
     expect(await screen.findByRole('radio', { name: 'Pro, current plan' })).toBeOnTheScreen();
+  });
+});
+
+describe('a 402 for a plan that has ended since it was loaded', () => {
+  async function saveClientAfterDowngrade() {
+    const server = createFakeServer({ tours: [buildTour()] });
+    await renderApp({ server, route: ['ClientForm'] });
+    await fillField('Name', 'Crestview Homes');
+    server.state.studio = buildStudio({ plan: 'free' });
+    server.state.tours = [buildTour({ isReadOnly: true })];
+    server.fail('post', '/clients', createProblem(402, 'This needs Pro.'));
+    await press('Save client');
+    await screen.findByRole('radio', { name: 'Free, current plan' });
+  }
+
+  it('keeps its reason on the screen', async () => {
+    await saveClientAfterDowngrade();
+
+    expect(screen.getByText('This needs Pro.')).toBeOnTheScreen();
+  });
+
+  it('reloads which tours are read-only', async () => {
+    await saveClientAfterDowngrade();
+
+    expect(await screen.findByText('Read-only', { hidden: true })).toBeOnTheScreen();
   });
 });
 

@@ -19,18 +19,27 @@ import { DowngradeNotice } from '../components/downgrade-notice';
 import { PlanAction } from '../components/plan-action';
 import { PlanOption } from '../components/plan-option';
 import { PlansSkeleton } from '../components/plans-skeleton';
-import { suggestPlan } from '../plan-choice';
+import { isHigherPlan, suggestPlan } from '../plan-choice';
 import { formatPrice, formatTourUsage } from '../plan-labels';
 import { usePlanCatalog, useRestorePurchases } from '../queries';
 
 type PlansParams = { reason?: string; suggestedPlan?: PlanId } | undefined;
 
+/** The cached plan can be higher than the one that caused a 402, so a drop keeps the reason. */
+function useReasonUntilUpgrade(reason?: string): string | undefined {
+  const { plan } = useStudio().data;
+  const [lowestPlan, setLowestPlan] = useState(plan);
+  if (isHigherPlan(lowestPlan, plan)) setLowestPlan(plan);
+  return isHigherPlan(plan, lowestPlan) ? undefined : reason;
+}
+
 function RestoreButton() {
+  const isOffline = useIsOffline();
   const restore = useRestorePurchases();
   return (
     <TextButton
       label="Restore"
-      disabled={useIsOffline()}
+      disabled={isOffline}
       isLoading={restore.isPending}
       onPress={restore.mutate}
     />
@@ -43,9 +52,7 @@ export function PlansScreen({ route: { params } }: StaticScreenProps<PlansParams
   const isOffline = useIsOffline();
   const { data: catalog, error, refetch } = usePlanCatalog();
   const [chosenPlan, setChosenPlan] = useState(params?.suggestedPlan);
-  // The reason no longer holds once a restore has changed the plan.
-  const [initialPlan] = useState(studio.plan);
-  const reason = studio.plan === initialPlan ? params?.reason : undefined;
+  const reason = useReasonUntilUpgrade(params?.reason);
 
   const plans = catalog?.plans ?? [];
   const defaultPlan = reason || !studio.hasPaidFeatures ? suggestPlan(plans, studio) : studio.plan;
