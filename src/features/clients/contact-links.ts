@@ -1,8 +1,8 @@
-import { openLink } from '@/components/open-link';
+import { openLink } from '@/components';
+import { createMailtoUrl } from '@/lib/mailto';
 
 export function openEmail(address: string): void {
-  const recipient = address.split('@').map(encodeURIComponent).join('@');
-  openLink(`mailto:${recipient}`, 'No mail app is set up on this phone.');
+  openLink(createMailtoUrl(address), 'No mail app is set up on this phone.');
 }
 
 export function openDialer(phone: string): void {

@@ -14,7 +14,7 @@ import { useApi } from '@/api/use-api';
 import { updateCachedTours } from '@/features/tours/tour-cache';
 
 export type Client = Schemas['Client'];
-export type ClientInput = RequestBody<'post', '/clients'>;
+type ClientInput = RequestBody<'post', '/clients'>;
 type ClientChanges = RequestBody<'patch', '/clients/{id}'>;
 
 export const CLIENTS_KEY = ['clients'];
@@ -56,7 +56,7 @@ export function useClients() {
 }
 
 /** Reads from the cached list, so it works offline. `data` is null when the client is not in it. */
-export function useClient(clientId: string | null | undefined) {
+export function useClient(clientId: string | undefined) {
   return useQuery({
     ...getClientsQueryOptions(useApi()),
     select: (clients) => clients.find((client) => client.id === clientId) ?? null,
@@ -73,11 +73,11 @@ export function useCreateClient(meta?: MutationMeta) {
   });
 }
 
-export function useUpdateClient(meta?: MutationMeta) {
+export function useUpdateClient() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    meta,
+    meta: { isErrorHandled: true },
     mutationFn: ({ clientId, changes }: { clientId: string; changes: ClientChanges }) =>
       api.patch('/clients/{id}', { path: { id: clientId }, body: changes }),
     onSuccess: (client) => {
@@ -88,11 +88,11 @@ export function useUpdateClient(meta?: MutationMeta) {
 }
 
 /** `reassignTo` is a client id or 'none'. Without it, a client that has tours gives a 409. */
-export function useDeleteClient(meta?: MutationMeta) {
+export function useDeleteClient() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    meta,
+    meta: { isErrorHandled: true },
     mutationFn: ({ clientId, reassignTo }: { clientId: string; reassignTo?: string }) =>
       api.delete('/clients/{id}', { path: { id: clientId }, query: { reassignTo } }),
     onSuccess: (_result, { clientId, reassignTo }) => {

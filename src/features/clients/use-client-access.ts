@@ -1,9 +1,9 @@
 import { useStudio } from '@/api/account';
-import { useIsOffline } from '@/api/connectivity';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 
+/** `isLocked` is the plan's doing. `canEdit` is also false while offline. */
 export function useClientAccess() {
   const { hasPaidFeatures, isReadOnly } = useStudio().data;
-  const isOffline = useIsOffline();
-  const isLocked = !hasPaidFeatures || isReadOnly;
-  return { isLocked, isOffline, canEdit: !isLocked && !isOffline };
+  const canEditStudio = useCanEditStudio();
+  return { isLocked: !hasPaidFeatures || isReadOnly, canEdit: hasPaidFeatures && canEditStudio };
 }

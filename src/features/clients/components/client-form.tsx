@@ -28,21 +28,31 @@ function getFormValues(client?: Client) {
   };
 }
 
+type ClientFormValues = ReturnType<typeof getFormValues>;
+
 /** Creates a client, or edits `client`. The server validates, and its errors appear by the fields. */
 export function ClientForm({ client }: { client?: Client }) {
   const navigation = useNavigation();
   const { canEdit } = useClientAccess();
   const createClient = useCreateClient({ isErrorHandled: true });
-  const updateClient = useUpdateClient({ isErrorHandled: true });
+  const updateClient = useUpdateClient();
   const form = useForm({ defaultValues: getFormValues(client) });
-  const { isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isDirty, isSubmitting } = form.formState;
   const guard = useDiscardGuard(isDirty);
   const fieldProps = { control: form.control, disabled: !canEdit };
 
+  // Sending an unchanged field would overwrite a teammate's edit of it.
+  function pickChanges(values: ClientFormValues): Partial<ClientFormValues> {
+    return Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
+  }
+
   const saveClient = form.handleSubmit(async (values) => {
     try {
-      if (client) await updateClient.mutateAsync({ clientId: client.id, changes: values });
-      else await createClient.mutateAsync(values);
+      if (client) {
+        await updateClient.mutateAsync({ clientId: client.id, changes: pickChanges(values) });
+      } else {
+        await createClient.mutateAsync(values);
+      }
     } catch (error) {
       return showFormError(error, form);
     }
@@ -52,7 +62,7 @@ export function ClientForm({ client }: { client?: Client }) {
     navigation.goBack();
   });
 
-  function getNextFieldProps(name: keyof ReturnType<typeof getFormValues>) {
+  function getNextFieldProps(name: keyof ClientFormValues) {
     const onSubmitEditing = () => form.setFocus(name);
     return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing } as const;
   }

@@ -23,7 +23,7 @@ export function DeleteClientSheet({ client, tourCount, isOpen, onClose }: Delete
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { data: clients = [] } = useClients();
-  const deleteClient = useDeleteClient({ isErrorHandled: true });
+  const deleteClient = useDeleteClient();
   const [reassignTo, setReassignTo] = useState('');
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);
   const hasTours = tourCount > 0;

@@ -55,6 +55,13 @@ describe('the list', () => {
     expect(screen.queryByRole('button', { name: 'New client' })).toBeNull();
   });
 
+  it('does not offer Pro to a read-only member of a Pro studio', async () => {
+    await openClients({ studio: buildStudio({ plan: 'pro', isReadOnly: true }) });
+
+    expect(await screen.findByText(/^Clients are read-only/)).toBeOnTheScreen();
+    expect(screen.queryByText(/come with Pro/)).not.toBeOnTheScreen();
+  });
+
   it('shows a failed load as an error', async () => {
     const server = createFakeServer();
     server.fail('get', '/clients');
@@ -97,6 +104,17 @@ describe('the form', () => {
     await press('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it("sends only the changed fields, so that a teammate's edit is kept", async () => {
+    const { server } = await openClient(buildClient());
+
+    await press('Edit client');
+    await fillField('Notes', 'Net 30');
+    await press('Save client');
+
+    await screen.findByText('Client saved');
+    expect(server.getRequests('patch', '/clients/{id}')[0].body).toEqual({ notes: 'Net 30' });
   });
 
   it('shows an edit on the detail screen', async () => {

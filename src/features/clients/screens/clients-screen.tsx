@@ -3,6 +3,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { useStudio } from '@/api/account';
+import { useIsOffline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/errors';
 import {
   ClientListArt,
@@ -17,6 +19,7 @@ import {
   TabHeader,
   useListProps,
 } from '@/components';
+import { CLIENT_RECORDS_REASON } from '@/features/plans/plan-reasons';
 import { useTours } from '@/features/tours/queries';
 import { formatCount } from '@/lib/pluralize';
 import { filterBySearch } from '@/lib/search';
@@ -45,7 +48,9 @@ export function ClientsScreen() {
   const { data: tours, error: toursError, refetch: refetchTours } = useTours();
   const refetch = () => Promise.all([refetchClients(), refetchTours()]);
   const listProps = useListProps(refetch);
-  const { isLocked, isOffline, canEdit } = useClientAccess();
+  const { hasPaidFeatures } = useStudio().data;
+  const isOffline = useIsOffline();
+  const { isLocked, canEdit } = useClientAccess();
 
   const summaries = useMemo(
     () => (clients && tours ? summarizeClients(clients, tours) : []),
@@ -61,16 +66,14 @@ export function ClientsScreen() {
       if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
       return <SkeletonList leading="avatar" />;
     }
-    if (isLocked) {
+    if (!hasPaidFeatures) {
       return (
         <LockedState
           art={<ClientListArt />}
           title="Keep your clients here"
-          message="Client records come with Pro and Studio."
+          message={CLIENT_RECORDS_REASON}
           benefits={BENEFITS}
-          onSeePlans={() =>
-            navigation.navigate('Plans', { reason: 'Client records come with Pro' })
-          }
+          onSeePlans={() => navigation.navigate('Plans', { reason: CLIENT_RECORDS_REASON })}
         />
       );
     }
@@ -113,7 +116,7 @@ export function ClientsScreen() {
                 )
               }
             />
-            {(hasClients || isOffline) && <ClientNotices onRetry={refetch} />}
+            {(hasClients || hasPaidFeatures || isOffline) && <ClientNotices onRetry={refetch} />}
             {hasClients && (
               <SearchBar value={query} onChangeText={setQuery} placeholder="Search clients" />
             )}

@@ -10,6 +10,7 @@ import { PERSON_AVATAR_SIZE, PersonRow } from './person-row';
 
 function RemoveMemberButton({ member }: { member: Member }) {
   const [isConfirming, setIsConfirming] = useState(false);
+  const isOffline = useIsOffline();
   const removeMember = useRemoveMember();
 
   function openConfirmation() {
@@ -23,7 +24,7 @@ function RemoveMemberButton({ member }: { member: Member }) {
         label="Remove"
         aria-label={`Remove ${member.displayName}`}
         color="danger"
-        disabled={useIsOffline()}
+        disabled={isOffline}
         onPress={openConfirmation}
       />
       <ConfirmSheet

@@ -4,6 +4,7 @@ import { Notice, TextButton } from '@/components';
 import { useDeclineInvite, useReceivedInvites, type ReceivedInvite } from '../queries';
 
 function ReceivedInviteNotice({ invite }: { invite: ReceivedInvite }) {
+  const isOffline = useIsOffline();
   const declineInvite = useDeclineInvite();
   return (
     <Notice
@@ -16,7 +17,7 @@ function ReceivedInviteNotice({ invite }: { invite: ReceivedInvite }) {
         label="Decline invitation"
         color="info"
         className="-my-3 ml-8 self-start"
-        disabled={useIsOffline()}
+        disabled={isOffline}
         isLoading={declineInvite.isPending}
         onPress={() => declineInvite.mutate(invite.id)}
       />

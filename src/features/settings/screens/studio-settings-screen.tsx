@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useMe, useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { showFormError } from '@/api/show-error';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import {
   Button,
   DiscardSheet,
@@ -31,6 +32,7 @@ export function StudioSettingsScreen() {
   const studio = useStudio().data;
   const isOwner = useMe().data.role === 'owner';
   const isOffline = useIsOffline();
+  const canEdit = useCanEditStudio();
   const updateStudio = useUpdateStudio();
   const form = useForm({
     resolver: zodResolver(studioFormSchema),
@@ -42,7 +44,6 @@ export function StudioSettingsScreen() {
   const timeZone = chosenTimeZone ?? studio.timeZone;
   const isRenamed = form.formState.isDirty;
   const isChanged = isRenamed || timeZone !== studio.timeZone;
-  const isLocked = isOffline || studio.isReadOnly;
   const guard = useDiscardGuard(isChanged);
 
   function finishSave() {
@@ -66,7 +67,7 @@ export function StudioSettingsScreen() {
         <Button
           label="Save"
           className="flex-1"
-          disabled={isLocked || !isChanged}
+          disabled={!canEdit || !isChanged}
           isLoading={updateStudio.isPending}
           onPress={submit}
         />
@@ -78,7 +79,7 @@ export function StudioSettingsScreen() {
       {!isOwner && (
         <Notice tone="neutral" message="Only the studio’s owner can change its name and address." />
       )}
-      <StudioFields form={form} currentSlug={studio.slug} disabled={isLocked || !isOwner} />
+      <StudioFields form={form} currentSlug={studio.slug} disabled={!canEdit || !isOwner} />
       {slug !== studio.slug && (
         <Notice
           icon="unlink-outline"
@@ -87,7 +88,7 @@ export function StudioSettingsScreen() {
         />
       )}
       <View className="gap-2.5">
-        <TimeZoneField value={timeZone} onChange={setChosenTimeZone} disabled={isLocked} />
+        <TimeZoneField value={timeZone} onChange={setChosenTimeZone} disabled={!canEdit} />
         <Text preset="secondary" color="text-muted">
           Renewal reminders go out from 9:00 AM in this time zone.
         </Text>
