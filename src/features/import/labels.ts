@@ -11,6 +11,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   renewalPrice: 'Renewal price',
   currency: 'Currency',
   invoiceStatus: 'Invoice status',
+  isPaid: 'Paid (yes or no)',
   notes: 'Notes',
   clientCompany: 'Client company',
   clientEmail: 'Client e-mail',

@@ -74,8 +74,9 @@ export function mergeValues(tour: StoredTour, values: ImportValues): Merge {
     const storedText = format(storedValues);
     if (rowText === null) continue;
     if (storedText !== null) {
-      if (!isEqual(storedText, rowText))
-        merge.conflicts.push(describeConflict(label, storedText, rowText));
+      if (isEqual(storedText, rowText)) continue;
+      const conflict = `Keeps its ${label} ${quoteText(storedText)}, not ${quoteText(rowText)}.`;
+      merge.conflicts.push(conflict);
     } else if (isOtherTerm && fields.includes('invoiceStatus')) {
       merge.conflicts.push(`Skips the status ${quoteText(rowText)}, which is for another term.`);
     } else {
@@ -92,8 +93,4 @@ export function mergeValues(tour: StoredTour, values: ImportValues): Merge {
     merge.conflicts.push(tour.isArchived ? 'Stays archived.' : 'Stays active.');
   }
   return merge;
-}
-
-function describeConflict(label: string, storedText: string, rowText: string): string {
-  return `Keeps its ${label} ${quoteText(storedText)}, not ${quoteText(rowText)}.`;
 }

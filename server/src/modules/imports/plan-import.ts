@@ -1,4 +1,4 @@
-import { eq, getTableColumns, and } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { isAnyOf } from '../../db/queries.ts';
 import { clients } from '../../db/schema/clients.ts';
 import { tours } from '../../db/schema/tours.ts';
@@ -13,7 +13,7 @@ import type { ImportOutcome } from './schemas.ts';
 
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
-export interface PlannedRow {
+interface PlannedRow {
   row: ImportRow;
   outcome: ImportOutcome;
   messages: string[];

@@ -5,7 +5,7 @@ export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
 const MAX_PRICE_TEXT_LENGTH = 60;
 const BILLING_PERIOD =
-  /\s*(?:\/|\bper\b|\ba\b)\s*(?:y|yr|year|annum|mo|month|term)\.?$|\s+p\.?a\.?$/i;
+  /\s*(?:\/|\bper\b|\ba\b)\s*(?<unit>y|yr|year|annum|mo|month|term)\.?$|\s+p\.?a\.?$/i;
 /** Groups: the text before the number, the number, and the text after it and any `,-`. */
 const PRICE = /^(\D*?)((?:(?<![\p{L}])[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,][-–—]{0,2})?(\D*)$/u;
 /** Groups of two digits are the Indian style: 1,25,000. */
@@ -28,6 +28,14 @@ export function splitPrice(cellText: string): PriceParts | null {
   const [, prefix = '', numberText, suffix = ''] =
     PRICE.exec(text.replace(/^(\p{Sc})\s*-$|^free$/iu, (_, sign = '') => `${sign}0`)) ?? [];
   return numberText ? { numberText, sign: `${prefix.trim()} ${suffix.trim()}`.trim() } : null;
+}
+
+/** Returns 1 for `$10/mo` and 12 for `$99 p.a.`, or undefined when no length is stated. */
+export function getBillingPeriodMonths(cellText: string): number | undefined {
+  const match = BILLING_PERIOD.exec(cellText.normalize('NFKC'));
+  const unit = match?.groups?.unit?.toLowerCase();
+  if (!match || unit === 'term') return undefined;
+  return unit === 'mo' || unit === 'month' ? 1 : 12;
 }
 
 /** Returns each possible value of `numberText`, with a decimal point and no grouping. */

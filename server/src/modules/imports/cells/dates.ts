@@ -1,11 +1,9 @@
 import { z } from 'zod';
+import type { Readings } from './column-format.ts';
 import { toKeyword } from './text.ts';
 
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
-
-/** The `YYYY-MM-DD` date that a text means in each order. An impossible order is omitted. */
-export type DateReadings = Partial<Record<DateOrder, string>>;
 
 const MAX_DATE_TEXT_LENGTH = 80;
 const MONTH_NAME_LOCALES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt', 'sv', 'da', 'pl'];
@@ -20,7 +18,8 @@ const FILLER_WORD =
 
 const MONTH_NUMBERS = createMonthNumbers();
 
-export function getDateReadings(cellText: string): DateReadings {
+/** Returns the `YYYY-MM-DD` date that `cellText` means in each order that is possible. */
+export function getDateReadings(cellText: string): Readings<DateOrder> {
   if (cellText.length > MAX_DATE_TEXT_LENGTH) return {};
   const text = cellText
     .normalize('NFKC')

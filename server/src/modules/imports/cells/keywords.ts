@@ -39,10 +39,9 @@ export const parseInvoiceTerm = createKeywordParser<TourRow['invoiceTerm']>([
   ['next', 'next, next term, renewal'],
 ]);
 
-/** Any name other than those of the listed hosts is `other`. */
-export function parseHost(text: string): TourHost {
+export function parseHost(text: string): TourHost | undefined {
   const keyword = toKeyword(text).replaceAll(' ', '');
-  return TOUR_HOSTS.find((host) => host === keyword) ?? 'other';
+  return TOUR_HOSTS.find((host) => host === keyword);
 }
 
 const parseTermKeyword = createKeywordParser([

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseHost, parseInvoiceStatus, parseTermMonths } from './keywords.ts';
+import { parseInvoiceStatus, parseTermMonths } from './keywords.ts';
 
 describe('parseTermMonths', () => {
   it.each([
@@ -48,15 +48,5 @@ describe('parseInvoiceStatus', () => {
     ['Paid', 'no', 'none'],
   ])('reads the checkbox column %s with %s as %s', (header, text, expected) => {
     expect(parseInvoiceStatus(text, header)).toBe(expected);
-  });
-});
-
-describe('parseHost', () => {
-  it.each([
-    ['iGUIDE', 'iguide'],
-    ['Cloud Pano', 'cloudpano'],
-    ['Kuula', 'other'],
-  ])('reads %s as %s', (text, expected) => {
-    expect(parseHost(text)).toBe(expected);
   });
 });

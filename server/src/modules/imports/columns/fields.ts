@@ -4,6 +4,7 @@ import { parseBoolean, parseInvoiceStatus, parseTermMonths } from '../cells/keyw
 import { hasLink } from '../cells/links.ts';
 import type { Cell } from '../files/sheet.ts';
 
+/** A column that matches two fields equally well takes the earlier one. */
 export const IMPORT_FIELDS = [
   'url',
   'title',
@@ -15,6 +16,7 @@ export const IMPORT_FIELDS = [
   'termMonths',
   'renewalPrice',
   'currency',
+  'isPaid',
   'invoiceStatus',
   'invoiceTerm',
   'termAnchorDay',
@@ -37,6 +39,7 @@ interface FieldMatcher {
 }
 
 const splitList = (list: string) => list.split(', ');
+const isCheckbox = ({ text }: Cell) => parseBoolean(text) !== undefined;
 const isName = ({ text }: Cell) => /\p{L}/u.test(text) && !text.includes('@') && !hasLink({ text });
 
 export const FIELD_MATCHERS: Record<ImportField, FieldMatcher> = {
@@ -97,6 +100,7 @@ export const FIELD_MATCHERS: Record<ImportField, FieldMatcher> = {
     accepts: ({ text }) => splitPrice(text) !== null,
   },
   currency: { headers: splitList('currency, currency code, wahrung, devise, moneda') },
+  isPaid: { headers: [], pattern: /^paid$/, accepts: isCheckbox },
   invoiceStatus: {
     headers: splitList('invoice status, payment status, billing status'),
     pattern: /\b(?:status|invoiced?|paid|payment|billed|billing|statut|estado)\b/,
@@ -109,7 +113,7 @@ export const FIELD_MATCHERS: Record<ImportField, FieldMatcher> = {
   inGallery: {
     headers: splitList('in gallery, show in gallery'),
     pattern: /^(?:gallery|portfolio)$/,
-    accepts: ({ text }) => parseBoolean(text) !== undefined,
+    accepts: isCheckbox,
   },
   galleryOrder: { headers: splitList('gallery order') },
   isArchived: { headers: splitList('archived, not renewing') },

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { calendarDateSchema, notesSchema } from '../../../http/schemas.ts';
 import { clientChangesSchema } from '../../clients/schemas.ts';
 import { termMonthsSchema } from '../../tours/schemas.ts';
+import { getBillingPeriodMonths } from '../cells/amounts.ts';
 import {
   parseBoolean,
   parseHost,
@@ -61,13 +62,44 @@ function createTextReader(
   };
 }
 
+/** A yes overrides the status column. A no keeps it, since the tour may be invoiced and unpaid. */
+function readPaidCheckbox({ values, errors }: ImportRow, { cells }: RowInput): void {
+  const text = cells.get('isPaid')?.text ?? '';
+  if (isEmptyValue(text)) return;
+  const status = parseInvoiceStatus(text, 'Paid');
+  if (status === undefined) errors.push(`${quoteText(text)} must be Yes or No, for paid.`);
+  else if (status === 'paid') values.invoiceStatus = status;
+  else values.invoiceStatus ??= status;
+}
+
+/** An unlisted name, such as `Matterport Pro3`, leaves the host that the link gives. */
+function readHost({ values }: ImportRow, { cells }: RowInput): void {
+  values.host = parseHost(cells.get('host')?.text ?? '');
+}
+
+function readPrice({ values, errors }: ImportRow, { cells, price }: RowInput): void {
+  values.renewalPrice = price.renewalPrice;
+  values.currency = price.currency;
+  if (price.error) errors.push(price.error);
+  if (!price.renewalPrice || !values.termMonths) return;
+
+  const text = cells.get('renewalPrice')?.text ?? '';
+  const periodMonths = getBillingPeriodMonths(text);
+  if (periodMonths && periodMonths !== values.termMonths) {
+    errors.push(
+      `${quoteText(text)} is for another period than the term. Use the price of one whole term.`,
+    );
+  }
+}
+
 function parseInteger(text: string, maximum: number): number | undefined {
   return /^[1-9]\d*$/.test(text) && Number(text) <= maximum ? Number(text) : undefined;
 }
 
 const clientSchemas = clientChangesSchema.shape;
 
-const FIELD_READERS = [
+/** In order: `readPaidCheckbox` follows the invoice status, and `readPrice` the term length. */
+const FIELD_READERS: FieldReader[] = [
   createTextReader('clientName', clientSchemas.name, 'Client', 'errors'),
   // A faulty contact detail is only a warning, since it is not part of the tour.
   createTextReader('clientCompany', clientSchemas.company, 'Company skipped', 'warnings'),
@@ -90,8 +122,8 @@ const FIELD_READERS = [
     parseInvoiceStatus,
     'isn’t an invoice status. Use Not invoiced, To invoice, Invoiced or Paid.',
   ),
+  readPaidCheckbox,
   createValueReader('invoiceTerm', parseInvoiceTerm, 'must be Current term or Next term.'),
-  createValueReader('host', parseHost, 'isn’t a host.'),
   createValueReader('inGallery', parseBoolean, 'must be Yes or No, for the gallery.'),
   createValueReader(
     'galleryOrder',
@@ -99,10 +131,12 @@ const FIELD_READERS = [
     'isn’t a position in the gallery.',
   ),
   createValueReader('isArchived', parseBoolean, 'must be Yes or No, for the archive.'),
+  readHost,
+  readPrice,
 ];
 
 export function parseRow(input: RowInput): ImportRow {
-  const { rowNumber, cells, price } = input;
+  const { rowNumber, cells } = input;
   const linkCell = cells.get('url');
   const row = createImportRow(
     rowNumber,
@@ -110,8 +144,5 @@ export function parseRow(input: RowInput): ImportRow {
     cells.get('title')?.text,
   );
   for (const readField of FIELD_READERS) readField(row, input);
-  row.values.renewalPrice = price.renewalPrice;
-  row.values.currency = price.currency;
-  if (price.error) row.errors.push(price.error);
   return row;
 }

@@ -9,7 +9,7 @@ import type { Cell } from '../files/sheet.ts';
 /** As in 86.40000000000001: nobody types this many decimals. */
 const FLOATING_POINT_FRACTION = /\.\d{10}/;
 
-export interface CurrencyChoice {
+interface CurrencyChoice {
   /** Empty for prices that have no sign. */
   sign: string;
   currency: string;

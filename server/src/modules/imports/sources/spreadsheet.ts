@@ -2,7 +2,7 @@ import { inferColumnFormat, selectReading } from '../cells/column-format.ts';
 import { DATE_ORDERS, getDateReadings } from '../cells/dates.ts';
 import { hasLink } from '../cells/links.ts';
 import { truncateText } from '../cells/text.ts';
-import { type ImportField } from '../columns/fields.ts';
+import type { ImportField } from '../columns/fields.ts';
 import { findTable, type Table } from '../columns/find-table.ts';
 import { matchColumns } from '../columns/match-columns.ts';
 import { readSheets } from '../files/read-sheets.ts';
@@ -17,7 +17,7 @@ const MAX_EXAMPLE_LENGTH = 80;
 const EXTRA_CELLS_MESSAGE =
   'This row has more cells than the header. Put quotation marks around any value with a comma in it.';
 
-export interface SpreadsheetSettings extends SpreadsheetOptions {
+interface SpreadsheetSettings extends SpreadsheetOptions {
   defaultCurrency: string;
 }
 
