@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#274b46';
 const APPLICATION_ID = 'app.panokeep';
+const STORAGE_SIZE_KEY = 'AsyncStorage_db_size_in_MB';
 
 const API_URL = process.env.API_URL;
 const PUBLIC_BASE_URL = process.env.PUBLIC_BASE_URL;
@@ -65,4 +67,13 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// AsyncStorage's default of 6 MB on Android is too small for the offline list of a large studio.
+export default withGradleProperties(config, (gradleConfig) => {
+  gradleConfig.modResults = [
+    ...gradleConfig.modResults.filter(
+      (item) => item.type !== 'property' || item.key !== STORAGE_SIZE_KEY,
+    ),
+    { type: 'property', key: STORAGE_SIZE_KEY, value: '64' },
+  ];
+  return gradleConfig;
+});

@@ -7,10 +7,13 @@ import type { Dependencies } from './dependencies.ts';
 import { startWorker } from './worker.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+// Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const IDLE_CONNECTION_POLL_MS = 100;
 
 async function startHttpServer(app: Express, port: number): Promise<Server> {
   const server = app.listen(port);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening').catch((error: Error) => {
     throw new ConfigurationError(`Cannot listen on PORT ${port} (${error.message}).`);
   });

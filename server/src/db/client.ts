@@ -13,6 +13,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // TCP keep-alive frees a connection whose server vanished without closing it.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // A lost connection emits 'error' on the client, and on the pool too while the client is idle.
   // Without both listeners it would end the process.
