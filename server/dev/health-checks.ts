@@ -4,7 +4,7 @@ import { studios } from '../src/db/schema/studios.ts';
 import { tours } from '../src/db/schema/tours.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { defineRoute, type Route } from '../src/http/route.ts';
-import { checkTour } from '../src/modules/health-checks/run-checks.ts';
+import { checkTour } from '../src/modules/health-checks/check-tour.ts';
 import { storeChecks } from '../src/modules/health-checks/store-checks.ts';
 import { matchPaidStudios } from '../src/modules/plans/plans.ts';
 import { deliverAllAlerts } from './deliver-all-alerts.ts';

@@ -40,6 +40,12 @@ const INCOMPLETE_CHAIN_CODES = new Set([
   'UNABLE_TO_GET_ISSUER_CERT_LOCALLY',
 ]);
 
+/** Responses that browsers accept and Node rejects. */
+const REJECTED_RESPONSE_CODES = new Set([
+  'UND_ERR_HEADERS_OVERFLOW',
+  'ERR_SSL_UNSAFE_LEGACY_RENEGOTIATION_DISABLED',
+]);
+
 export function getFetchErrorCode(error: unknown): FetchErrorCode {
   if (error instanceof FetchError) return error.code;
   if (error instanceof AggregateError) {
@@ -52,9 +58,9 @@ export function getFetchErrorCode(error: unknown): FetchErrorCode {
   const code = getSystemErrorCode(error);
   if (LOCAL_ERROR_CODES.has(code)) return 'network_unavailable';
   if (INCOMPLETE_CHAIN_CODES.has(code)) return 'certificate_incomplete';
+  if (REJECTED_RESPONSE_CODES.has(code)) return 'invalid_response';
   if (code === 'CERT_HAS_EXPIRED') return 'certificate_expired';
   if (/CERT|^ERR_(?:SSL|TLS)_/.test(code)) return 'certificate_invalid';
-  if (code === 'UND_ERR_HEADERS_OVERFLOW') return 'invalid_response';
   if (code === 'UND_ERR_CONNECT_TIMEOUT' || code === 'ETIMEDOUT') return 'timeout';
   return 'connection_failed';
 }

@@ -13,6 +13,7 @@ it.each([
   ['ECONNRESET', 'connection_failed'],
   ['ETIMEDOUT', 'timeout'],
   ['UND_ERR_HEADERS_OVERFLOW', 'invalid_response'],
+  ['ERR_SSL_UNSAFE_LEGACY_RENEGOTIATION_DISABLED', 'invalid_response'],
 ])('maps %s to %s', (systemCode, expectedCode) => {
   expect(getFetchErrorCode(createSystemError(systemCode))).toBe(expectedCode);
 });

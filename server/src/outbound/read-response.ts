@@ -4,7 +4,7 @@ import { createGunzip } from 'node:zlib';
 import type { Dispatcher } from 'undici';
 import { createMetadataParser, type PageMetadata } from './page-metadata.ts';
 
-export const MAX_PAGE_BYTES = 1024 * 1024;
+const MAX_PAGE_BYTES = 1024 * 1024;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 
 /** Response headers with which bot-protection services mark a challenge or a block. */

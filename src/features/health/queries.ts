@@ -5,8 +5,8 @@ import { useApi } from '@/api/use-api';
 import { storeTours, TOURS_KEY } from '@/features/tours/tour-cache';
 import type { Tour } from '@/features/tours/types';
 
-/** The server gives the page 15 seconds, after a short wait for the host's rate limit. */
-const CHECK_TIMEOUT_MS = 30_000;
+/** The server gives the page 15 seconds, and after a timeout 15 more to test its own network. */
+const CHECK_TIMEOUT_MS = 45_000;
 const FIRST_CHECK_POLL_INTERVAL_MS = 3000;
 
 /** The tour's last 10 checks, newest first. They reload whenever the tour has a new check. */

@@ -7,7 +7,8 @@ import { runCheckRounds } from '../../../test/health-checks.ts';
 import { createDatabase } from '../../db/client.ts';
 import { alerts } from '../../db/schema/alerts.ts';
 import { healthChecks } from '../../db/schema/health-checks.ts';
-import { checkTour, runHealthChecks } from './run-checks.ts';
+import { checkTour } from './check-tour.ts';
+import { runHealthChecks } from './run-checks.ts';
 import { storeChecks } from './store-checks.ts';
 
 const DEAD_URL = 'https://offline.example/loft';

@@ -38,7 +38,7 @@ export const healthCheckRoutes = [
   defineRoute({
     method: 'post',
     path: '/tours/{id}/health-checks',
-    summary: 'Check a tour now; the reply waits for the check, which can take 15 seconds',
+    summary: 'Check a tour now; the reply waits for the check, which can take 30 seconds',
     access: 'member',
     rateLimit: { limit: 10, windowMs: MINUTE_MS },
     params: idParamsSchema,

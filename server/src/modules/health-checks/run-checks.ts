@@ -5,20 +5,13 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../lib/clock.ts';
 import { processDueTours, tourHost, type TourJob } from '../links/process-due-tours.ts';
 import { matchPaidStudios } from '../plans/plans.ts';
+import { checkTour } from './check-tour.ts';
 import type { CompletedCheck } from './health-state.ts';
 import { storeChecks } from './store-checks.ts';
 
 const MAX_CONCURRENT_CHECKS = 120;
 /** Shorter than a tour's own retry delay, so that one link cannot keep its host paused. */
 const MAX_HOST_PAUSE_MS = 10 * MINUTE_MS;
-
-export async function checkTour(
-  { fetcher, clock }: Dependencies,
-  { id, url }: { id: string; url: string },
-): Promise<CompletedCheck> {
-  const page = await fetcher.fetchPage(url);
-  return { tourId: id, url, page, checkedAt: clock.now() };
-}
 
 /** Checks every due tour of the paid studios. */
 export function runHealthChecks(dependencies: Dependencies, abortSignal?: AbortSignal) {

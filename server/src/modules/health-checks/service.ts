@@ -7,8 +7,8 @@ import { assertPaidFeature } from '../plans/plans.ts';
 import type { StudioContext } from '../studios/studio-context.ts';
 import { lockEditableTours } from '../tours/limits.ts';
 import { getTour } from '../tours/queries.ts';
+import { checkTour } from './check-tour.ts';
 import { classifyPage } from './classify-page.ts';
-import { checkTour } from './run-checks.ts';
 import { storeChecks } from './store-checks.ts';
 
 const FEATURE_NAME = 'Link checks';

@@ -3,7 +3,7 @@ import { findPlatform, findPlatformByHost, type TourHost } from './platforms.ts'
 
 export type { TourHost };
 
-export const MAX_URL_LENGTH = 2048;
+const MAX_URL_LENGTH = 2048;
 /** An embed snippet is longer than the URL in it. */
 export const MAX_LINK_TEXT_LENGTH = 10_000;
 
