@@ -9,24 +9,23 @@ import type { Tour } from '@/features/tours/types';
 import { useAttentionContext } from '@/features/tours/use-attention-context';
 import { radii } from '@/theme/tokens';
 
-import { useSetInGallery } from '../queries';
-
-export const DRAG_DELAY_MS = 250;
+export const DRAG_DELAY_MS = 500;
 
 interface ShownTourRowProps {
   tour: Tour;
   canEdit: boolean;
   /** Opens the menu that moves the tour without dragging. */
   onMove: (tour: Tour) => void;
+  onHide: (tourIds: string[]) => void;
 }
 
 export const ShownTourRow = memo(function ShownTourRow({
   tour,
   canEdit,
   onMove,
+  onHide,
 }: ShownTourRowProps) {
   const startDrag = useReorderableDrag();
-  const setInGallery = useSetInGallery();
   const { isOffline } = getAttention(tour, useAttentionContext());
 
   return (
@@ -58,7 +57,7 @@ export const ShownTourRow = memo(function ShownTourRow({
         variant="plain"
         color="text-muted"
         disabled={!canEdit || tour.isReadOnly}
-        onPress={() => setInGallery.mutate({ tourIds: [tour.id], inGallery: false })}
+        onPress={() => onHide([tour.id])}
       />
     </View>
   );

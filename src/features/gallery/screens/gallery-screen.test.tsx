@@ -166,6 +166,31 @@ describe('the shown tours', () => {
     await waitFor(() => expect(getShownTitles()).toEqual(['Loft', 'Villa']));
   });
 
+  it('get a hidden tour back at its index on Undo', async () => {
+    const tours = buildShownTours('Loft', 'Villa');
+    const { server } = await openGallery({ tours });
+
+    await press('Hide Loft');
+    await screen.findByText('1 tour hidden');
+    await press('Undo');
+
+    await waitFor(() => expect(server.getRequests('put', '/gallery/order')).toHaveLength(1));
+    expect(getShownTitles()).toEqual(['Loft', 'Villa']);
+  });
+
+  it('lose only the editable offline tours on Hide', async () => {
+    const offlineFields = { inGallery: true, health: 'offline' };
+    const { server } = await openGallery({
+      tours: [buildTour(offlineFields), buildTour({ ...offlineFields, isReadOnly: true })],
+    });
+
+    await press('Hide');
+
+    await waitFor(() =>
+      expect(server.state.tours.map((tour) => tour.inGallery)).toEqual([false, true]),
+    );
+  });
+
   it('warn about one that is offline', async () => {
     await openGallery({
       tours: [buildTour({ title: 'Loft', inGallery: true, health: 'offline' })],
