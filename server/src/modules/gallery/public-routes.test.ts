@@ -77,6 +77,12 @@ describe('GET /g/{slug}', () => {
     expect(text.match(/Tour \d+/g)).toEqual(['Tour 121']);
   });
 
+  it.each(['0', '2)', 'next'])('shows the first page for page=%s', async (page) => {
+    await createGalleryOwner();
+
+    expect((await fetchPage(`${GALLERY_PATH}?page=${page}`)).text).toBe((await fetchPage()).text);
+  });
+
   it('ignores the case of the slug', async () => {
     await createGalleryOwner();
 

@@ -13,7 +13,9 @@ export const publicGalleryRoutes = [
     summary: 'Get a published gallery as a web page; anything else is the same 404 page',
     access: 'public',
     params: z.object({ slug: z.string().toLowerCase() }),
-    query: z.object({ page: z.coerce.number().int().min(1).default(1) }),
+    query: z.object({
+      page: z.coerce.number().int().min(1).default(1).catch(1).meta({ type: 'integer' }),
+    }),
     contentType: 'text/html',
     async handle({ dependencies, params, query, response }) {
       const gallery = await findPublicGallery(dependencies, params.slug, query.page);
