@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { showError } from '@/api/show-error';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import { IconButton, OfflineBanner, SectionHeader, TabHeader, TextButton } from '@/components';
 import { DowngradeNotice } from '@/features/plans/components/downgrade-notice';
 import type { Tour } from '@/features/tours/types';
@@ -11,7 +12,6 @@ import { formatCount, formatNumber } from '@/lib/pluralize';
 import { useServices } from '@/services/services';
 
 import type { Gallery } from '../queries';
-import { useCanEditGallery } from '../use-can-edit-gallery';
 import { AccentPicker } from './accent-picker';
 import { GalleryPreview } from './gallery-preview';
 import { HeadlineField } from './headline-field';
@@ -35,7 +35,7 @@ export function GalleryHeader({
   const { shareText } = useServices();
   const studio = useStudio().data;
   const isOffline = useIsOffline();
-  const canEdit = useCanEditGallery();
+  const canEdit = useCanEditStudio();
 
   function shareGallery() {
     shareText({ title: studio.name, message: studio.galleryUrl }).catch(showError);

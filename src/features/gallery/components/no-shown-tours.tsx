@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import { EmptyState } from '@/components';
 import { useAddTour } from '@/features/tours/use-add-tour';
-
-import { useCanEditGallery } from '../use-can-edit-gallery';
 
 export function NoShownTours({ hasTours }: { hasTours: boolean }) {
   const navigation = useNavigation();
   const addTour = useAddTour();
-  const disabled = !useCanEditGallery();
+  const disabled = !useCanEditStudio();
   const action = hasTours
     ? { label: 'Choose tours', onPress: () => navigation.navigate('GalleryTours') }
     : { label: 'Add tour', onPress: addTour };

@@ -1,14 +1,14 @@
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import { Notice } from '@/components';
 import { getAttention } from '@/features/tours/attention';
 import type { Tour } from '@/features/tours/types';
 import { useAttentionContext } from '@/features/tours/use-attention-context';
 
-import { useCanEditGallery } from '../use-can-edit-gallery';
 import { useHideTours } from '../use-hide-tours';
 
 export function OfflineToursNotice({ shownTours }: { shownTours: Tour[] }) {
   const context = useAttentionContext();
-  const canEdit = useCanEditGallery();
+  const canEdit = useCanEditStudio();
   const hideTours = useHideTours();
   const offlineTours = shownTours.filter((tour) => getAttention(tour, context).isOffline);
   const [firstTour] = offlineTours;

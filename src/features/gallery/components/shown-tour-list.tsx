@@ -4,11 +4,11 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import { MenuSheet, playHaptic, useListProps, usePullToRefresh } from '@/components';
 import type { Tour } from '@/features/tours/types';
 
 import { useReorderGallery } from '../queries';
-import { useCanEditGallery } from '../use-can-edit-gallery';
 import { useHideTours } from '../use-hide-tours';
 import { NoShownTours } from './no-shown-tours';
 import { DRAG_DELAY_MS, ShownTourRow } from './shown-tour-row';
@@ -27,7 +27,7 @@ interface ShownTourListProps {
 export function ShownTourList({ shownTours, hasTours, header, onRefresh }: ShownTourListProps) {
   const listProps = useListProps();
   const refreshProps = usePullToRefresh(onRefresh);
-  const canEdit = useCanEditGallery();
+  const canEdit = useCanEditStudio();
   const reorderGallery = useReorderGallery();
   const hideTours = useHideTours();
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);

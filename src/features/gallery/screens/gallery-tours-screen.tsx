@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsOffline } from '@/api/connectivity';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import {
   Button,
   ConfirmSheet,
@@ -29,7 +30,6 @@ import { radii } from '@/theme/tokens';
 
 import { NoShownTours } from '../components/no-shown-tours';
 import { useSetInGallery } from '../queries';
-import { useCanEditGallery } from '../use-can-edit-gallery';
 
 const titleCollator = new Intl.Collator(undefined, { numeric: true });
 
@@ -46,7 +46,7 @@ export function GalleryToursScreen() {
   const { data: allTours, refetch } = useTours();
   const listProps = useListProps(refetch);
   const isOffline = useIsOffline();
-  const canEdit = useCanEditGallery();
+  const canEdit = useCanEditStudio();
   const context = useAttentionContext();
   const setInGallery = useSetInGallery();
 
