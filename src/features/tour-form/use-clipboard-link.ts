@@ -1,6 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { useQuery } from '@tanstack/react-query';
-import { Platform } from 'react-native';
+import { useEffect } from 'react';
+import { AppState, Platform } from 'react-native';
 
 const LINK_PATTERN = /https?:\/\/\S/i;
 
@@ -18,12 +19,20 @@ export async function readClipboardText(): Promise<string> {
 
 /** Checks again on each return to the foreground, where a link may have just been copied. */
 export function useHasClipboardLink(isEnabled: boolean): boolean {
-  const { data } = useQuery({
+  const { data, refetch } = useQuery({
     queryKey: ['clipboard', 'has-link'],
     queryFn: checkClipboardForLink,
     enabled: isEnabled,
     staleTime: 0,
     gcTime: 0,
   });
+
+  // Android hides the clipboard until the window has focus, which follows the 'active' state.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isEnabled) return;
+    const subscription = AppState.addEventListener('focus', () => void refetch());
+    return () => subscription.remove();
+  }, [isEnabled, refetch]);
+
   return isEnabled && data === true;
 }

@@ -1,7 +1,7 @@
+import { getFieldErrorMessage } from '@/api/errors';
 import type { Tour } from '@/features/tours/types';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 
-import { getFieldErrorMessage } from './field-error';
 import { useLinkPreview, useParsedLink } from './queries';
 
 const LOOKUP_DELAY_MS = 400;

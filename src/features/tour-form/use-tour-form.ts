@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { isApiError } from '@/api/errors';
 import { showFormError } from '@/api/show-error';
-import { playHaptic, useDiscardGuard } from '@/components';
+import { playHaptic, showToast, useDiscardGuard } from '@/components';
 import type { Tour } from '@/features/tours/types';
 
 import { tourFormSchema, type TourFormValues } from './form-values';
@@ -18,6 +19,7 @@ interface TourFormOptions {
 }
 
 export function useTourForm({ initialValues, editedTour, saveTour }: TourFormOptions) {
+  const navigation = useNavigation();
   const form = useForm<TourFormValues>({
     resolver: zodResolver(tourFormSchema),
     defaultValues: initialValues,
@@ -61,7 +63,14 @@ export function useTourForm({ initialValues, editedTour, saveTour }: TourFormOpt
     })();
   }
 
-  return { form, guard, lookup, isSubmitting: formState.isSubmitting, submitForm };
+  function closeForm(message: string) {
+    showToast(message);
+    guard.allowLeave();
+    // goBack closes the top screen, which is another one if the user left during the save.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return { form, guard, lookup, isSubmitting: formState.isSubmitting, submitForm, closeForm };
 }
 
 export type TourForm = ReturnType<typeof useTourForm>;

@@ -2,13 +2,12 @@ import { View } from 'react-native';
 
 import { SectionHeader, SegmentedControl } from '@/components';
 import { TourInvoicingNotices } from '@/features/invoicing/components/tour-invoicing-notices';
+import { useTourInvoiceStatus } from '@/features/invoicing/use-tour-invoice-status';
 import { INVOICE_STATUS_OPTIONS } from '@/features/tour-form/options';
-import { useSetInvoiceStatuses } from '@/features/tours/renewal-queries';
 import type { Tour } from '@/features/tours/types';
 
 export function InvoiceSection({ tour, disabled }: { tour: Tour; disabled: boolean }) {
-  const { mutate: setInvoiceStatuses, isPending, variables } = useSetInvoiceStatuses();
-  const pendingStatus = isPending ? variables.tours?.[0]?.invoiceStatus : undefined;
+  const { invoiceStatus, setInvoiceStatus, isPending } = useTourInvoiceStatus(tour);
 
   return (
     <View className="gap-2.5">
@@ -16,11 +15,9 @@ export function InvoiceSection({ tour, disabled }: { tour: Tour; disabled: boole
       <SegmentedControl
         label="Invoice status"
         options={INVOICE_STATUS_OPTIONS}
-        value={pendingStatus ?? tour.invoiceStatus}
+        value={invoiceStatus}
         disabled={disabled || isPending}
-        onChange={(invoiceStatus) =>
-          setInvoiceStatuses({ tours: [{ id: tour.id, invoiceStatus }] })
-        }
+        onChange={setInvoiceStatus}
       />
       <TourInvoicingNotices tour={tour} />
     </View>

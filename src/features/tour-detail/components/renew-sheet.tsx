@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, getFieldErrorMessage } from '@/api/errors';
 import {
   Button,
   FieldGroup,
@@ -15,7 +15,6 @@ import {
   Text,
 } from '@/components';
 import { TermLengthField } from '@/features/tour-form/components/term-length-field';
-import { getFieldErrorMessage } from '@/features/tour-form/field-error';
 import { getRenewalPrice } from '@/features/tours/price';
 import { useRenewTour } from '@/features/tours/renewal-queries';
 import { invalidateTours } from '@/features/tours/tour-cache';

@@ -2,46 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import {
-  ConfirmSheet,
-  Notice,
-  Pill,
-  SectionHeader,
-  SkeletonList,
-  Text,
-  TextButton,
-} from '@/components';
-import { getRecordedPrice } from '@/features/tours/price';
+import { ConfirmSheet, Notice, SectionHeader, SkeletonList, Text, TextButton } from '@/components';
 import { useRenewals, useUndoRenewals } from '@/features/tours/renewal-queries';
 import type { Renewal, Tour } from '@/features/tours/types';
-import { formatDate, formatShortDate, toCalendarDate } from '@/lib/dates';
-import { formatMoney } from '@/lib/money';
-import { useToday } from '@/lib/use-today';
+import { formatDate } from '@/lib/dates';
 
-import { getRenewalStatusPill } from '../renewal-statuses';
-
-function RenewalRow({ renewal }: { renewal: Renewal }) {
-  const today = useToday();
-  const price = getRecordedPrice(renewal);
-  const renewedOn = `Renewed ${formatShortDate(toCalendarDate(renewal.createdAt), today)}`;
-
-  return (
-    <View accessible className="flex-row items-center gap-3 border-b border-divider py-3">
-      <View className="flex-1 gap-0.5">
-        <Text weight="medium">
-          {formatDate(renewal.previousEnd)} to {formatDate(renewal.newEnd)}
-        </Text>
-        <Text preset="secondary" color="text-muted">
-          {renewal.createdByName ? `${renewedOn} by ${renewal.createdByName}` : renewedOn}
-        </Text>
-      </View>
-      <View className="items-end gap-1">
-        {price && <Text weight="medium">{formatMoney(price)}</Text>}
-        <Pill {...getRenewalStatusPill(renewal.invoiceStatus)} />
-      </View>
-    </View>
-  );
-}
+import { RenewalRow } from './renewal-row';
 
 function UndoRenewalButton({ renewal, disabled }: { renewal: Renewal; disabled: boolean }) {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -61,7 +27,7 @@ function UndoRenewalButton({ renewal, disabled }: { renewal: Renewal; disabled: 
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Undo the latest renewal?"
-        message={`The term ends on ${formatDate(renewal.previousEnd)} again, with the invoice status it had before.`}
+        message={`The term ends on ${formatDate(renewal.previousEnd)} again. An invoice or payment that you recorded since then is kept.`}
         confirmLabel="Undo renewal"
         onConfirm={() => {
           setIsConfirming(false);
@@ -93,7 +59,7 @@ export function RenewalHistory({ tour, disabled }: { tour: Tour; disabled: boole
       )}
       {renewals?.length === 0 && <Text color="text-muted">Not renewed yet.</Text>}
       {renewals?.map((renewal) => (
-        <RenewalRow key={renewal.id} renewal={renewal} />
+        <RenewalRow key={renewal.id} renewal={renewal} disabled={disabled} />
       ))}
     </View>
   );

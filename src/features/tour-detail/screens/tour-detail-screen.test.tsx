@@ -5,7 +5,13 @@ import { buildStudio } from '../../../../test/api/account-factory';
 import { createFakeServer, createProblem } from '../../../../test/api/fake-server';
 import { buildTour, buildUnsettledRenewal, getDateInDays } from '../../../../test/api/tour-factory';
 import { setAirplaneMode } from '../../../../test/network';
-import { fillField, getCurrentRoute, press, renderApp } from '../../../../test/render-app';
+import {
+  fillField,
+  getCurrentRoute,
+  navigate,
+  press,
+  renderApp,
+} from '../../../../test/render-app';
 
 const TERM = { termEndDate: '2025-03-01', termMonths: 12, nextTermEndDate: '2026-03-01' };
 
@@ -52,6 +58,17 @@ describe('content', () => {
     await renderApp({ route: ['TourDetail', { tourId: 'deleted' }] });
 
     expect(await screen.findByText('This tour is gone')).toBeOnTheScreen();
+  });
+
+  it('shows a tour that was added after the list was fetched', async () => {
+    const { server } = await renderApp();
+    await screen.findByText('No tours yet');
+    const tour = buildTour();
+    server.state.tours = [tour];
+
+    await navigate('TourDetail', { tourId: tour.id });
+
+    expect(await screen.findByRole('button', { name: 'Open tour' })).toBeOnTheScreen();
   });
 
   it('loads the tour on Retry after a failure', async () => {
@@ -189,6 +206,17 @@ describe('renewal', () => {
     await press('Confirm renewal');
 
     expect(await screen.findByText('Jun 1, 2025')).toBeOnTheScreen();
+  });
+
+  it("changes a settled renewal's invoice status from the history", async () => {
+    const { server } = await renderDetail({ ...TERM, renewalInvoiceStatus: 'paid' });
+    await renewTour();
+
+    await press(/Mar 1, 2025 to Mar 1, 2026/);
+    await press('No charge', 'radio');
+
+    await screen.findByText('Marked no charge');
+    expect(server.state.renewals[0].invoiceStatus).toBe('none');
   });
 
   it('undoes the latest renewal from the history', async () => {

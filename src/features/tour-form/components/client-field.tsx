@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useStudio } from '@/api/account';
 import { PressableField, Sheet, type FieldProps } from '@/components';
 import { useClients } from '@/features/clients/queries';
+import { CLIENT_RECORDS_REASON } from '@/features/plans/plan-reasons';
 
 import { ClientPicker } from './client-picker';
 
@@ -30,7 +31,7 @@ export function ClientField({ value, onChange, placeholder, ...props }: ClientFi
         value={clientName}
         placeholder="With Pro"
         icon="lock-closed-outline"
-        onPress={() => navigation.navigate('Plans', { reason: 'Client records come with Pro' })}
+        onPress={() => navigation.navigate('Plans', { reason: CLIENT_RECORDS_REASON })}
       />
     );
   }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, getFieldErrorMessage } from '@/api/errors';
 import {
   Avatar,
   EmptyState,
@@ -15,8 +15,6 @@ import {
 } from '@/components';
 import { useClients, useCreateClient } from '@/features/clients/queries';
 import { filterBySearch } from '@/lib/search';
-
-import { getFieldErrorMessage } from '../field-error';
 
 const AVATAR_SIZE = 38;
 

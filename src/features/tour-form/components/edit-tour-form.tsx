@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
-import { Button, showToast } from '@/components';
+import { Button } from '@/components';
 import { useTours, useUpdateTour } from '@/features/tours/queries';
 import type { Tour } from '@/features/tours/types';
 import { useAttentionContext } from '@/features/tours/use-attention-context';
@@ -23,7 +22,6 @@ function describeUndatedTours(tourCount: number): string {
 }
 
 export function EditTourForm({ tour, onEditTour }: EditTourFormProps) {
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const context = useAttentionContext();
   const { data: tours } = useTours();
@@ -45,12 +43,6 @@ export function EditTourForm({ tour, onEditTour }: EditTourFormProps) {
       }),
   });
 
-  function closeForm() {
-    showToast('Changes saved');
-    tourForm.guard.allowLeave();
-    navigation.goBack();
-  }
-
   const saveState = { disabled: isOffline || tour.isReadOnly, isLoading: tourForm.isSubmitting };
   const isSaveAndNextPrimary = nextTour !== undefined && tour.termEndDate === null;
 
@@ -67,7 +59,7 @@ export function EditTourForm({ tour, onEditTour }: EditTourFormProps) {
             label="Save tour"
             variant={isSaveAndNextPrimary ? 'secondary' : 'primary'}
             className="flex-auto"
-            onPress={() => tourForm.submitForm(closeForm)}
+            onPress={() => tourForm.submitForm(() => tourForm.closeForm('Changes saved'))}
           />
           {nextTour && (
             <Button

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useLocales } from 'expo-localization';
 
 import { useIsOffline } from '@/api/connectivity';
-import { Button, showToast } from '@/components';
+import { Button } from '@/components';
 import { useCreateTour } from '@/features/tours/queries';
 
 import { getNewTourValues, toTourInput } from '../form-values';
@@ -11,7 +10,6 @@ import { useTourForm } from '../use-tour-form';
 import { TourFormLayout } from './tour-form-layout';
 
 export function NewTourForm({ clientId }: { clientId?: string }) {
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const deviceCurrency = useLocales()[0].currencyCode ?? 'USD';
   const { data: defaults } = useTourDefaults();
@@ -23,12 +21,6 @@ export function NewTourForm({ clientId }: { clientId?: string }) {
       createTour.mutateAsync({ ...toTourInput(values), thumbnailId }),
   });
 
-  function closeForm() {
-    showToast('Tour added');
-    tourForm.guard.allowLeave();
-    navigation.goBack();
-  }
-
   return (
     <TourFormLayout
       title="Add tour"
@@ -39,7 +31,7 @@ export function NewTourForm({ clientId }: { clientId?: string }) {
           className="flex-1"
           disabled={isOffline}
           isLoading={tourForm.isSubmitting}
-          onPress={() => tourForm.submitForm(closeForm)}
+          onPress={() => tourForm.submitForm(() => tourForm.closeForm('Tour added'))}
         />
       }
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
@@ -18,11 +18,17 @@ interface TourLoaderProps {
 /** Renders `children` once the tour is known, and the loading, error or missing state until then. */
 export function TourLoader({ tourId, skeletonHeights, children }: TourLoaderProps) {
   const navigation = useNavigation();
-  const { data: tour, error, isFetching, refetch } = useTour(tourId);
+  const { data: tour, error, isFetching, isFetchedAfterMount, refetch } = useTour(tourId);
+
+  // A tour that a teammate has just added is missing from a list that still counts as fresh.
+  useEffect(() => {
+    if (tour === null) void refetch({ cancelRefetch: false });
+  }, [tour, refetch]);
+
   if (tour) return children(tour);
 
   function renderState() {
-    if (isFetching) {
+    if (isFetching || !isFetchedAfterMount) {
       return (
         <View accessible role="progressbar" aria-label="Loading" className="gap-4">
           {skeletonHeights.map((height, index) => (

@@ -94,6 +94,22 @@ it('stays open with the typed text when the save fails', async () => {
   expect(getCurrentRoute().name).toBe('TourForm');
 });
 
+it('does not close another screen when a save ends after the form was left', async () => {
+  const tour = buildTour();
+  const server = createFakeServer({ tours: [tour] });
+  let finishSave;
+  server.on('patch', '/tours/{id}', () => new Promise((resolve) => (finishSave = resolve)));
+  await renderApp({ server, route: ['TourDetail', { tourId: tour.id }] });
+  await press('Edit tour');
+  await press('Save tour');
+  await press('Close');
+
+  finishSave(tour);
+
+  await screen.findByText('Changes saved');
+  expect(getCurrentRoute().name).toBe('TourDetail');
+});
+
 it('disables a read-only tour', async () => {
   await renderForm(buildTour({ isReadOnly: true }));
 
