@@ -1,6 +1,11 @@
+type NonEmptyArray<Item> = [Item, ...Item[]];
+
 /** Groups `items` by key, keeping the order of first occurrence. */
-export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
+export function groupBy<Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, NonEmptyArray<Item>> {
+  const groups = new Map<Key, NonEmptyArray<Item>>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);

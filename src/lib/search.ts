@@ -1,5 +1,6 @@
 type SearchField = string | null;
 
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 // Characters that Unicode normalization does not decompose. iOS types ’ for an apostrophe.
@@ -18,8 +19,10 @@ const REPLACEABLE_CHARACTERS = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).joi
 
 /** Removes case and accents from `text`. */
 export function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  // String.normalize is a native call on Hermes, and ranking runs this once for each tour.
+  if (!NON_ASCII_CHARACTER.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(REPLACEABLE_CHARACTERS, (character) => ASCII_EQUIVALENTS[character] ?? character);

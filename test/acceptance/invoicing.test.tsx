@@ -22,9 +22,10 @@ async function setDate(date) {
 }
 
 /** Adds a $120 tour with a 12-month term that ends on 2030-03-01. */
-async function createTourOn(date, fields) {
+async function createTourOn(date, fields, studioChanges) {
   await setDate(date);
   owner = await server.createOwner();
+  if (studioChanges) await owner.patch('/studio', studioChanges);
   const client = await owner.post('/clients', { name: CLIENT_NAME });
   tour = await owner.post('/tours', {
     url: 'https://tours.example/smith-loft',
@@ -162,6 +163,30 @@ it('counts an invoice once when it is set on the tour after the renewal', async 
   await expectCharges({ unpaidInvoices: '$120' });
   await pressAction('Mark paid');
   await expectCharges({});
+});
+
+it('reopens the renewal when Paid is corrected to To invoice on the tour', async () => {
+  await createTourOn('2030-02-10');
+  await renewFromMenu();
+  await expectCharges({ unbilledRenewals: '$120' });
+  await navigate('TourDetail', { tourId: tour.id });
+
+  await press('Paid', 'radio');
+  await screen.findByText('Marked paid');
+  await press('To invoice', 'radio');
+  await screen.findByText('Marked to invoice');
+
+  expect(await getRenewals()).toEqual(['2031-03-01 to_invoice']);
+});
+
+it('bills each month of a 1-month term once, with a 90-day lead time', async () => {
+  await createTourOn('2030-02-20', { termMonths: 1 }, { reminderLeadDays: [90, 7] });
+  await invoicePayAndRenew();
+
+  await reopenAppOn('2030-03-20');
+  await renewInvoiceAndPay();
+
+  expect(await getRenewals()).toEqual(['2030-05-01 paid', '2030-04-01 paid']);
 });
 
 it('restores the end date and the invoice when a renewal is undone', async () => {

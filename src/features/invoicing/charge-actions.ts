@@ -5,7 +5,8 @@ import { type Charge, type ChargeStage, type ClientGroup, getToursToRenew } from
 export type StatusAction =
   'markInvoiced' | 'markPaid' | 'waiveCharge' | 'requireInvoice' | 'confirmStatus';
 
-export type ChargeAction = StatusAction | 'emailClient' | 'assignClient' | 'markRenewed';
+export type ChargeAction =
+  StatusAction | 'emailClient' | 'assignClient' | 'markSomePaid' | 'markRenewed';
 
 /** `confirmStatus` keeps each tour's status, and moves it to the coming renewal. */
 const STATUS_BY_ACTION: Record<StatusAction, InvoiceStatus | null> = {
@@ -20,16 +21,19 @@ const ACTIONS_BY_STAGE: Record<ChargeStage, ChargeAction[]> = {
   toInvoice: ['assignClient', 'emailClient', 'markInvoiced', 'markPaid', 'markRenewed'],
   unbilledRenewals: ['assignClient', 'emailClient', 'markInvoiced', 'markPaid', 'waiveCharge'],
   staleStatuses: ['requireInvoice', 'confirmStatus'],
-  unpaidInvoices: ['markPaid', 'markRenewed', 'waiveCharge'],
+  unpaidInvoices: ['markPaid', 'markSomePaid', 'markRenewed', 'waiveCharge'],
   paidNotRenewed: ['markRenewed'],
 };
 
 /** Returns the actions that apply to `group`, the most likely first. */
 export function getChargeActions(stage: ChargeStage, group: ClientGroup): ChargeAction[] {
+  if (group.isReadOnly) return [];
+
   const hasToursToRenew = getToursToRenew(group.charges).length > 0;
   const isAvailable: Partial<Record<ChargeAction, boolean>> = {
     assignClient: group.clientId === null,
     emailClient: group.clientId !== null,
+    markSomePaid: group.charges.length > 1,
     markRenewed: hasToursToRenew,
     // A due tour with the status `none` would be flagged "To invoice" again.
     waiveCharge: !hasToursToRenew,
@@ -48,6 +52,7 @@ export function createStatusChanges(charges: Charge[], action: StatusAction): In
         invoiceStatus: status ?? tour.invoiceStatus,
         // Without a term, the server would infer one from the date and advance an older renewal.
         invoiceTerm: attention.isDue ? 'next' : tour.invoiceTerm,
+        termEndDate: tour.termEndDate,
       })),
     renewals: charges.flatMap(({ renewal }) =>
       renewal ? { id: renewal.id, invoiceStatus: status ?? renewal.invoiceStatus } : [],

@@ -20,8 +20,10 @@ export type ChargeStage =
 export type Charges = Record<ChargeStage, Charge[]>;
 
 export type ClientGroup = {
+  key: string;
   clientId: string | null;
   clientName: string | null;
+  isReadOnly: boolean;
   charges: Charge[];
   totals: Money[];
 };
@@ -73,15 +75,17 @@ export function sumCharges(charges: Charge[]): Money[] {
   return sumByCurrency(charges.flatMap((charge) => charge.price ?? []));
 }
 
-/** Keeps the order of each client's first charge. Charges without a client come last. */
+/**
+ * Keeps the order of each client's first charge. Charges without a client come last. A client's
+ * read-only tours are a group of their own, because the server refuses a request that includes one.
+ */
 export function groupByClient(charges: Charge[]): ClientGroup[] {
-  return [...groupBy(charges, (charge) => charge.tour.clientId)]
-    .map(([clientId, clientCharges]) => ({
-      clientId,
-      clientName: clientCharges[0]?.tour.clientName ?? null,
-      charges: clientCharges,
-      totals: sumCharges(clientCharges),
-    }))
+  return [...groupBy(charges, ({ tour }) => `${tour.clientId}:${tour.isReadOnly}`)]
+    .map(([key, groupCharges]) => {
+      const { clientId, clientName, isReadOnly } = groupCharges[0].tour;
+      const totals = sumCharges(groupCharges);
+      return { key, clientId, clientName, isReadOnly, charges: groupCharges, totals };
+    })
     .sort((a, b) => Number(a.clientId === null) - Number(b.clientId === null));
 }
 

@@ -41,7 +41,7 @@ export function getInvoicingItems(rankedTours: RankedTour[]): InvoicingItem[] {
 function getCards(charges: Charges, stage: ChargeStage): InvoicingItem[] {
   return groupByClient(charges[stage]).map((group) => ({
     type: 'clientCharges',
-    key: `${stage}:${group.clientId}`,
+    key: `${stage}:${group.key}`,
     stage,
     group,
   }));

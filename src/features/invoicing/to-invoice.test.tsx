@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { buildClient } from '../../../test/api/client-factory';
@@ -27,6 +27,13 @@ async function renderToInvoice(tours, client = { email: 'accounts@oakline.exampl
   await press(/^To invoice \d/);
   return app;
 }
+
+async function refetchOnReconnect() {
+  await act(async () => setAirplaneMode(true));
+  await act(async () => setAirplaneMode(false));
+}
+
+const getStatusChanges = (server) => server.getRequests('put', '/invoice-statuses')[0].body;
 
 beforeEach(() => openURL.mockReset().mockResolvedValue(true));
 
@@ -63,6 +70,19 @@ describe('E-mail client', () => {
     await press('Not yet');
 
     expect(server.getRequests('put', '/invoice-statuses')).toEqual([]);
+  });
+
+  it('does not mark a tour that came due after the notice was written', async () => {
+    const { server } = await renderToInvoice([{ id: 'loft' }]);
+    await press(`E-mail client: ${CLIENT_NAME}`);
+    await screen.findByText(`Sent to ${CLIENT_NAME}?`);
+    server.state.tours.push(buildTour({ ...DUE_TOUR, title: 'Harbour villa' }));
+    await refetchOnReconnect();
+    await screen.findByText('Harbour villa', { includeHiddenElements: true });
+
+    await press('Yes, mark invoiced');
+
+    expect(getStatusChanges(server).tours).toMatchObject([{ id: 'loft' }]);
   });
 
   it('opens the share sheet when the client has no address', async () => {
@@ -122,6 +142,27 @@ describe('actions for a whole client', () => {
     expect(server.getRequests('post', '/renewals')[0].body).toEqual({
       items: [{ tourId: 'loft', previousEnd: DUE_TOUR.termEndDate }],
     });
+  });
+
+  it('marks only the selected charges paid', async () => {
+    const { server } = await renderToInvoice([
+      { id: 'loft', invoiceStatus: 'invoiced' },
+      { title: 'Harbour villa', invoiceStatus: 'invoiced' },
+    ]);
+
+    await press(`Only some paid: ${CLIENT_NAME}`);
+    await press('Smith loft', 'checkbox');
+    await press('Mark $120 paid');
+
+    expect(getStatusChanges(server).tours).toMatchObject([{ id: 'loft', invoiceStatus: 'paid' }]);
+  });
+
+  it("leaves out the client's read-only tours", async () => {
+    const { server } = await renderToInvoice([{ id: 'loft' }, { isReadOnly: true }]);
+
+    await press(`Mark invoiced: ${CLIENT_NAME}`);
+
+    expect(getStatusChanges(server).tours).toMatchObject([{ id: 'loft' }]);
   });
 
   it('disables them while offline', async () => {

@@ -6,7 +6,7 @@ import { playHaptic, showToast, showUndoToast } from '@/components';
 import { formatDate } from '@/lib/dates';
 import { formatCount } from '@/lib/pluralize';
 
-import { RENEWALS_KEY, storeTours } from './tour-cache';
+import { invalidateTours, RENEWALS_KEY, storeTours } from './tour-cache';
 import type { InvoiceStatus, InvoiceStatusChanges, Renewal, Tour } from './types';
 
 type RenewalInput = RequestBody<'post', '/tours/{id}/renewals'> & { tourId: string };
@@ -27,6 +27,12 @@ export function useRenewals(tourId: string) {
   });
 }
 
+/** A refused or timed-out write can mean that the cached end dates and statuses are outdated. */
+function useRefetchTours(): () => void {
+  const queryClient = useQueryClient();
+  return () => invalidateTours(queryClient);
+}
+
 export function useUndoRenewals(meta?: MutationMeta) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -37,6 +43,7 @@ export function useUndoRenewals(meta?: MutationMeta) {
       storeTours(queryClient, tours);
       showToast(tours.length === 1 ? 'Renewal undone' : 'Renewals undone');
     },
+    onError: useRefetchTours(),
   });
 }
 
@@ -68,6 +75,7 @@ export function useRenewTour(meta?: MutationMeta) {
     mutationFn: ({ tourId, ...body }: RenewalInput) =>
       api.post('/tours/{id}/renewals', { path: { id: tourId }, body }),
     onSuccess: ({ tour, renewal }) => handleSuccess({ tours: [tour], renewals: [renewal] }),
+    onError: useRefetchTours(),
   });
 }
 
@@ -78,6 +86,7 @@ export function useRenewTours(meta?: MutationMeta) {
     meta,
     mutationFn: (items: BulkRenewalItems) => api.post('/renewals', { body: { items } }),
     onSuccess: useRenewalSuccessHandler(),
+    onError: useRefetchTours(),
   });
 }
 
@@ -104,15 +113,18 @@ export function useSetInvoiceStatuses(meta?: MutationMeta) {
       playHaptic();
       showUndoToast(describeStatusChanges(changes), () => undoStatuses.mutate(undo));
     },
+    onError: useRefetchTours(),
   });
 }
 
 function describeStatusChanges({ tours = [], renewals = [] }: InvoiceStatusChanges): string {
-  const statuses = [...tours, ...renewals].map((change) => change.invoiceStatus);
+  // Only a tour's own status control omits invoiceTerm, and its renewals are not user choices.
+  const chosenRenewals = tours.every((tour) => tour.invoiceTerm) ? renewals : [];
+  const statuses = [...tours, ...chosenRenewals].map((change) => change.invoiceStatus);
   const [status] = statuses;
   if (!status || statuses.some((other) => other !== status)) return 'Invoice statuses saved';
 
-  const isNoCharge = status === 'none' && renewals.length > 0;
+  const isNoCharge = status === 'none' && chosenRenewals.length > 0;
   const description = isNoCharge ? 'no charge' : STATUS_DESCRIPTIONS[status];
   return statuses.length === 1
     ? `Marked ${description}`

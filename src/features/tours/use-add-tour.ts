@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useStudio } from '@/api/account';
+import { describeTourLimit } from '@/features/plans/plan-reasons';
 
 /** Returns a function that opens the tour form, or Plans when the studio is at its tour limit. */
 export function useAddTour(clientId?: string): () => void {
   const navigation = useNavigation();
-  const { tourCount, tourLimit } = useStudio().data;
+  const studio = useStudio().data;
+  const isAtLimit = studio.tourLimit !== null && studio.tourCount >= studio.tourLimit;
 
   return () => {
-    if (tourLimit === null || tourCount < tourLimit) navigation.navigate('TourForm', { clientId });
-    else
-      navigation.navigate('Plans', {
-        reason: `Your plan holds ${tourLimit} tours. Upgrade to add more.`,
-      });
+    if (isAtLimit) navigation.navigate('Plans', { reason: describeTourLimit(studio) });
+    else navigation.navigate('TourForm', { clientId });
   };
 }

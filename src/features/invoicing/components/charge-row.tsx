@@ -37,7 +37,7 @@ export function ChargeRow({ charge }: { charge: Charge }) {
         <TextButton
           label="Add price"
           aria-label={`Add price for ${tour.title}`}
-          disabled={isOffline}
+          disabled={isOffline || tour.isReadOnly}
           onPress={() => navigation.navigate('TourForm', { tourId: tour.id })}
         />
       )}

@@ -13,6 +13,7 @@ import { type Charge, type ChargeStage, type ClientGroup, getToursToRenew } from
 import { useChargeActions } from '../use-charge-actions';
 import { ChargeRow } from './charge-row';
 import { MarkInvoicedSheet } from './mark-invoiced-sheet';
+import { MarkPaidSheet } from './mark-paid-sheet';
 import { RenewToursSheet } from './renew-tours-sheet';
 
 const BUTTON_COUNT = 2;
@@ -28,7 +29,7 @@ interface ClientChargesCardProps {
 
 export function ClientChargesCard({ stage, group, onEditTours }: ClientChargesCardProps) {
   const isOffline = useIsOffline();
-  const { runAction, pendingAction, openSheet, setOpenSheet } = useChargeActions(
+  const { runAction, pendingAction, sheetGroup, openSheet, setOpenSheet } = useChargeActions(
     group,
     onEditTours,
   );
@@ -83,9 +84,18 @@ export function ClientChargesCard({ stage, group, onEditTours }: ClientChargesCa
           onPress: () => runAction(action),
         }))}
       />
-      <MarkInvoicedSheet group={group} isOpen={openSheet === 'markInvoiced'} onClose={closeSheet} />
+      <MarkInvoicedSheet
+        group={sheetGroup}
+        isOpen={openSheet === 'markInvoiced'}
+        onClose={closeSheet}
+      />
+      <MarkPaidSheet
+        charges={sheetGroup.charges}
+        isOpen={openSheet === 'markPaid'}
+        onClose={closeSheet}
+      />
       <RenewToursSheet
-        tours={getToursToRenew(group.charges)}
+        tours={getToursToRenew(sheetGroup.charges)}
         isOpen={openSheet === 'renew'}
         onClose={closeSheet}
         onEditTours={(tours) => {
@@ -110,6 +120,7 @@ function GroupHeading({ name, group }: { name: string; group: ClientGroup }) {
         <Text preset="secondary" color="text-muted">
           {formatCount(tourCount, 'tour')}
           {unpricedCount > 0 && ` • ${unpricedCount} without a price`}
+          {group.isReadOnly && ' • Read-only'}
         </Text>
       </View>
       <View className="items-end">

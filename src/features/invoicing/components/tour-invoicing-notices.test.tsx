@@ -28,7 +28,7 @@ it('keeps a stale status for the coming renewal', async () => {
   await press('For this renewal');
 
   expect(server.getRequests('put', '/invoice-statuses')[0].body.tours).toEqual([
-    { id: 'loft', invoiceStatus: 'paid', invoiceTerm: 'next' },
+    { id: 'loft', invoiceStatus: 'paid', invoiceTerm: 'next', termEndDate: getDateInDays(5) },
   ]);
 });
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import { ChipRow, IconButton, SearchBar, TabHeader } from '@/components';
 import { AlertsButton } from '@/features/alerts/components/alerts-button';
 import { SummaryCard } from '@/features/invoicing/components/summary-card';
@@ -21,10 +22,11 @@ interface AttentionHeaderProps {
 export function AttentionHeader({ list, isSelecting, onStartSelection }: AttentionHeaderProps) {
   const studio = useStudio().data;
   const isOffline = useIsOffline();
+  const canEdit = useCanEditStudio();
   const { rankedTours, filter, setFilter } = list;
   const hasTours = rankedTours.length > 0;
   const isSummaryShown =
-    studio.hasPaidFeatures && hasTours && !isOffline && filter !== 'to_invoice';
+    studio.hasPaidFeatures && hasTours && !isOffline && !isSelecting && filter !== 'to_invoice';
 
   return (
     <View className="gap-3">
@@ -34,7 +36,7 @@ export function AttentionHeader({ list, isSelecting, onStartSelection }: Attenti
           subtitle={hasTours && studio.hasPaidFeatures ? describeUrgency(rankedTours) : studio.name}
           actions={
             <>
-              {hasTours && !isOffline && (
+              {hasTours && canEdit && (
                 <IconButton icon="checkmark-done" label="Select tours" onPress={onStartSelection} />
               )}
               <AlertsButton />

@@ -1,20 +1,22 @@
 import { Notice } from '@/components';
-import { formatTotals, sumByCurrency } from '@/lib/money';
+import { collectCharges, sumCharges } from '@/features/invoicing/charges';
+import { formatTotals } from '@/lib/money';
 import { formatCount } from '@/lib/pluralize';
 
-import { getRecordedPrice } from '../price';
 import type { Tour } from '../types';
+import { useRankedTours } from '../use-ranked-tours';
 
 /** Says what money owed would be forgotten by deleting `tours`. */
 export function UnsettledRenewalsWarning({ tours }: { tours: Tour[] }) {
-  const renewals = tours.flatMap((tour) => tour.unsettledRenewals);
-  if (renewals.length === 0) return null;
+  const { unbilledRenewals, unpaidInvoices } = collectCharges(useRankedTours(tours));
+  const charges = [...unbilledRenewals, ...unpaidInvoices];
+  if (charges.length === 0) return null;
 
-  const totals = sumByCurrency(renewals.flatMap((renewal) => getRecordedPrice(renewal) ?? []));
-  const amount = totals.length > 0 ? ` (${formatTotals(totals)})` : '';
+  const total = formatTotals(sumCharges(charges));
+  const amount = total ? ` (${total})` : '';
   return (
     <Notice
-      title={`${formatCount(renewals.length, 'renewal is', 'renewals are')} not paid yet${amount}`}
+      title={`${formatCount(charges.length, 'renewal is', 'renewals are')} not paid yet${amount}`}
       message="Archive instead to keep track of what you are owed."
     />
   );

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 
-import { useIsOffline } from '@/api/connectivity';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import { Screen, SectionHeader, Text, useListProps } from '@/components';
 import { ClientChargesCard } from '@/features/invoicing/components/client-charges-card';
 
@@ -18,7 +18,7 @@ import type { Tour } from '../types';
 import { useAttentionList } from '../use-attention-list';
 
 export function AttentionScreen() {
-  const isOffline = useIsOffline();
+  const canEdit = useCanEditStudio();
   const { selectedIds, isSelecting, toggleTour, selectTours, endSelection } = useTourSelection();
   const list = useAttentionList(isSelecting);
   const listProps = useListProps(list.refetch);
@@ -45,7 +45,7 @@ export function AttentionScreen() {
           <TourRow
             tour={item.tour}
             isSelected={selectedIds?.has(item.tour.id)}
-            onToggle={isOffline && !isSelecting ? undefined : toggleTour}
+            onToggle={canEdit || isSelecting ? toggleTour : undefined}
           />
         );
       case 'heading':

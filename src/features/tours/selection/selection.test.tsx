@@ -146,8 +146,11 @@ describe('archive and delete', () => {
     await waitFor(() => expect(getRowTitles()).toEqual(['Harbour villa', 'Smith loft']));
   });
 
-  it('warns about unpaid renewals before deleting', async () => {
-    await renderTours([{ ...LOFT, unsettledRenewals: [buildUnsettledRenewal()] }]);
+  it.each([
+    ['an unsettled renewal', { unsettledRenewals: [buildUnsettledRenewal()] }],
+    ['an unpaid invoice for the next term', { invoiceStatus: 'invoiced', renewalPrice: '120.00' }],
+  ])('warns about %s before deleting', async (_description, fields) => {
+    await renderTours([{ ...LOFT, ...fields }]);
     await selectAll();
 
     await press('Delete');
