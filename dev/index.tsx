@@ -15,6 +15,7 @@ import { createFakeBilling } from './fake-billing';
 import { createFakeFiles } from './fake-files';
 import { createFakePushGateway } from './fake-push-gateway';
 import { getDevServerUrl } from './server-url';
+import { useRestartCount } from './use-restart-count';
 
 type EmailRequest = { resolve: (email: string | null) => void };
 
@@ -61,4 +62,8 @@ function DevApp() {
   );
 }
 
-registerRootComponent(DevApp);
+function RestartableApp() {
+  return <DevApp key={useRestartCount()} />;
+}
+
+registerRootComponent(RestartableApp);

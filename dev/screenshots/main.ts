@@ -11,8 +11,9 @@ import { findChromium } from '../find-chromium';
 import { startTemporaryServer } from '../temporary-server';
 import { isResponding, waitUntilResponding } from '../wait-until-responding';
 import { saveContactSheets, type Screenshot } from './contact-sheet';
+import { openPhone, type Phone } from './phone';
 import type { Scenarios } from './scenario';
-import { createScenarioContext, openPhonePage, type PhoneWidth } from './scenario-context';
+import { createScenarioContext } from './scenario-context';
 
 const PREVIEW_PORT = '8081';
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
@@ -27,6 +28,7 @@ const DISABLED_FEATURES = [
   'Translate',
   'AutofillServerCommunication',
 ];
+const SCENARIO_EVENTS = ['pageerror', 'request', 'requestfinished', 'requestfailed'];
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 
 const { values: options, positionals: filters } = parseArgs({
@@ -36,7 +38,8 @@ const { values: options, positionals: filters } = parseArgs({
     output: { type: 'string', default: 'screenshots' },
   },
 });
-const widths = z.array(z.literal([320, 390, 430])).parse(options.widths.split(',').map(Number));
+const widthSchema = z.literal([320, 390, 430]);
+const widths = z.tuple([widthSchema], widthSchema).parse(options.widths.split(',').map(Number));
 
 function isSelected(feature: string, scenario?: string): boolean {
   const matchesFilter = (filter: string) => {
@@ -58,52 +61,50 @@ function launchChromium(): Promise<Browser> {
   });
 }
 
-/** Returns the Expo process that it started, or `null` when the preview is already served. */
+/** Starts Expo until this process exits, unless `npm run dev` already serves the preview. */
 async function startPreview() {
   const statusUrl = `${PREVIEW_URL}/status`;
-  if (await isResponding(statusUrl)) return null;
+  if (await isResponding(statusUrl)) return;
   const expo = spawn('expo', ['start', 'dev', '--go', '--port', PREVIEW_PORT], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  process.on('exit', () => expo.kill());
   await waitUntilResponding(statusUrl, expo);
-  return expo;
 }
 
-async function captureFeature(
-  browser: Browser,
-  serverUrl: string,
-  feature: string,
-  width: PhoneWidth,
-) {
+/** Runs each scenario once, at the first width. A capture resizes the page for the other widths. */
+async function captureFeature(phone: Phone, serverUrl: string, feature: string) {
+  const { page } = phone;
   const { scenarios }: { scenarios: Scenarios } = await import(`./scenarios/${feature}.ts`);
   const screenshots: Screenshot[] = [];
 
+  async function saveScreenshots(name: string) {
+    for (const width of widths) {
+      await phone.setWidth(width);
+      const imagePath = path.join(options.output, feature, `${name}-${width}.png`);
+      screenshots.push({ name, width, image: await page.screenshot({ path: imagePath }) });
+    }
+    await phone.setWidth(widths[0]);
+  }
+
   for (const [scenarioName, runScenario] of Object.entries(scenarios)) {
     if (!isSelected(feature, scenarioName)) continue;
-    const label = `${feature}/${scenarioName} at ${width}`;
-    const page = await openPhonePage(browser, width, serverUrl);
+    const label = `${feature}/${scenarioName}`;
     page.on('pageerror', (error) => console.error(`${label}: ${error.message}`));
-
-    async function saveScreenshot(name: string) {
-      const imagePath = path.join(options.output, feature, `${name}-${width}.png`);
-      screenshots.push({ name, image: await page.screenshot({ path: imagePath }) });
-    }
-
     try {
-      await runScenario(
-        createScenarioContext({ page, previewUrl: PREVIEW_URL, serverUrl, saveScreenshot }),
-      );
+      await runScenario(createScenarioContext({ phone, serverUrl, saveScreenshots }));
     } catch (error) {
       console.error(`${label} failed: ${error}`);
       process.exitCode = 1;
-      await saveScreenshot(`${scenarioName}-FAILED`);
+      await saveScreenshots(`${scenarioName}-FAILED`);
+      // The app may have crashed, so the next scenario loads it again.
+      await page.goto('about:blank');
     }
-    await page.close();
+    for (const event of SCENARIO_EVENTS) page.removeAllListeners(event);
+    await phone.resetNetwork();
   }
-
-  const pathPrefix = path.join(options.output, `${feature}-${width}`);
-  console.log((await saveContactSheets(browser, screenshots, width, pathPrefix)).join('\n'));
+  return screenshots;
 }
 
 async function captureScreenshots() {
@@ -112,13 +113,19 @@ async function captureScreenshots() {
     .filter((feature) => isSelected(feature));
   if (features.length === 0) throw new Error(`No scenario file matches ${filters.join(', ')}`);
 
-  const expo = await startPreview();
-  process.on('exit', () => expo?.kill());
+  await startPreview();
   const browser = await launchChromium();
   const server = await startTemporaryServer({ hasDemo: true });
   try {
+    const phone = await openPhone(browser, {
+      previewUrl: PREVIEW_URL,
+      serverUrl: server.url,
+      width: widths[0],
+    });
     for (const feature of features) {
-      for (const width of widths) await captureFeature(browser, server.url, feature, width);
+      const screenshots = await captureFeature(phone, server.url, feature);
+      const pathPrefix = path.join(options.output, feature);
+      console.log((await saveContactSheets(browser, screenshots, pathPrefix)).join('\n'));
     }
   } finally {
     await Promise.all([browser.close(), server.stop()]);

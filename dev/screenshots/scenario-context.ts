@@ -1,57 +1,36 @@
 import { randomUUID } from 'node:crypto';
 
 import { create } from 'axios';
-import type { Browser, Page, Request } from 'playwright-core';
+import type { Request } from 'playwright-core';
 
 import { createDevApi } from '../dev-api';
+import { ACTION_TIMEOUT_MS, type Phone } from './phone';
 import type { ScenarioContext } from './scenario';
 
-const ACTION_TIMEOUT_MS = 20_000;
-const BUNDLE_TIMEOUT_MS = 300_000;
-const ANIMATION_MS = 500;
-
-export const PHONES = {
-  320: { height: 568, insets: { top: 20, bottom: 0 } },
-  390: { height: 844, insets: { top: 47, bottom: 34 } },
-  430: { height: 932, insets: { top: 59, bottom: 34 } },
-};
-
-export type PhoneWidth = keyof typeof PHONES;
-
-export async function openPhonePage(browser: Browser, width: PhoneWidth, serverUrl: string) {
-  const { height, insets } = PHONES[width];
-  const page = await browser.newPage({
-    viewport: { width, height },
-    deviceScaleFactor: 2,
-    reducedMotion: 'reduce',
-  });
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.addInitScript((url) => localStorage.setItem('dev-server-url', url), serverUrl);
-  // Fast Refresh would reload the page in the middle of a scenario when a file is saved.
-  await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
-  return page;
-}
+const ANIMATION_MS = 400;
 
 type ContextOptions = {
-  page: Page;
-  previewUrl: string;
+  phone: Phone;
   serverUrl: string;
-  saveScreenshot(name: string): Promise<void>;
+  saveScreenshots(name: string): Promise<void>;
 };
 
 export function createScenarioContext({
-  page,
-  previewUrl,
+  phone: { page, startApp },
   serverUrl,
-  saveScreenshot,
+  saveScreenshots,
 }: ContextOptions): ScenarioContext {
   const http = create({ baseURL: serverUrl });
+  let hasStalledRequests = false;
   const pendingRequests = new Set<Request>();
   page.on('request', (request) => pendingRequests.add(request));
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
+
+  async function isLoading() {
+    if (pendingRequests.size > 0) return true;
+    return !hasStalledRequests && (await page.locator('[aria-label^="Loading"]').count()) > 0;
+  }
 
   const context: ScenarioContext = {
     page,
@@ -74,10 +53,7 @@ export function createScenarioContext({
       }
       return { email, http: ownerHttp };
     },
-    async open(path = '/') {
-      await page.goto(previewUrl + path, { timeout: BUNDLE_TIMEOUT_MS });
-      await page.getByRole('button').first().waitFor();
-    },
+    open: (path = '/') => startApp(path),
     async signIn(email, path) {
       await context.open(path);
       await context.press('Continue with Google');
@@ -93,6 +69,7 @@ export function createScenarioContext({
       await page.mouse.wheel(0, distance);
     },
     async stallRequests(path) {
+      hasStalledRequests = true;
       await page.route(serverUrl + path, (route) => void pendingRequests.delete(route.request()));
     },
     async failRequests(path, status = 500, detail = 'Something went wrong on our side.') {
@@ -104,9 +81,9 @@ export function createScenarioContext({
     async capture(name) {
       const deadline = Date.now() + ACTION_TIMEOUT_MS;
       do await page.waitForTimeout(ANIMATION_MS);
-      while (pendingRequests.size > 0 && Date.now() < deadline);
+      while ((await isLoading()) && Date.now() < deadline);
       await page.waitForTimeout(ANIMATION_MS);
-      await saveScreenshot(name);
+      await saveScreenshots(name);
     },
   };
   return context;

@@ -22,9 +22,9 @@ export type ScenarioContext = {
   stallRequests(path: string): Promise<void>;
   failRequests(path: string, status?: number, detail?: string): Promise<void>;
   goOffline(): Promise<void>;
-  /** Waits for requests and animations to finish, then saves a screenshot. */
+  /** Waits for requests, skeletons and animations to end, then saves a screenshot per width. */
   capture(name: string): Promise<void>;
 };
 
-/** A file in `scenarios/` exports `scenarios`. Each runs in a new browser context. */
+/** A file in `scenarios/` exports `scenarios`. Each starts with empty storage. */
 export type Scenarios = Record<string, (context: ScenarioContext) => Promise<void>>;

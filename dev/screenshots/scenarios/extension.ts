@@ -31,6 +31,7 @@ export const scenarios: Scenarios = {
     await page.clock.setFixedTime(Date.now() + 11 * 60_000);
     await page.getByText('That code has expired').waitFor();
     await capture('expired');
+    await page.clock.setSystemTime(Date.now());
   },
 
   async team({ createHttpClient, signIn, page, goOffline, scroll, capture }) {

@@ -35,6 +35,12 @@ export const scenarios: Scenarios = {
     await capture('no-connection');
   },
 
+  async 'public-page'({ page, createHttpClient, capture }) {
+    const http = await createHttpClient(DEMO_EMAILS.pro);
+    await page.goto((await http.get('/studio')).data.galleryUrl);
+    await capture('public-page');
+  },
+
   async empty({ createOwner, signIn, capture, press }) {
     await signIn((await createOwner('free')).email, '/gallery');
     await press('Gold', 'radio');
