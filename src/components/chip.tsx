@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import type { Option } from './option';
 import { Text } from './text';
@@ -9,15 +10,17 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  onLayout: ViewProps['onLayout'];
   disabled?: boolean;
 }
 
-function Chip({ label, isSelected, onPress, disabled = false }: ChipProps) {
+function Chip({ label, isSelected, onPress, onLayout, disabled = false }: ChipProps) {
   return (
     <Touchable
       aria-selected={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
+      onLayout={onLayout}
       className={clsx('min-h-11 justify-center', disabled && 'opacity-50')}
     >
       <View
@@ -48,8 +51,19 @@ export function ChipRow<Value extends string | number>({
   onChange,
   disabled,
 }: ChipRowProps<Value>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipCenters = useRef(new Map<Value | null, number>());
+  const windowWidth = useWindowDimensions().width;
+
+  // `value` can also change from outside the row, to a chip that is scrolled out of view.
+  useEffect(() => {
+    const center = chipCenters.current.get(value);
+    if (center !== undefined) scrollViewRef.current?.scrollTo({ x: center - windowWidth / 2 });
+  }, [value, windowWidth]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -63,6 +77,9 @@ export function ChipRow<Value extends string | number>({
           isSelected={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            chipCenters.current.set(option.value, layout.x + layout.width / 2)
+          }
         />
       ))}
     </ScrollView>

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { use, useEffect, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, motion } from '@/theme/tokens';
 
 import { Text } from '../text';
+import { SheetScrollView } from './sheet-scroll-view';
 import { useSheetPresentation } from './use-sheet-presentation';
 
 const DRAG_TO_CLOSE_DISTANCE = 80;
@@ -74,13 +75,7 @@ function SheetPanel({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-gutter"
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         ) : (
           <View className="flex-1 gap-3 px-gutter">{children}</View>
         )}

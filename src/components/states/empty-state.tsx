@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, TextButton, type Action } from '../button';
 import { FadeIn } from '../fade-in';
 import { Icon, IconCircle, type IconName } from '../icon';
+import { useIsNarrow } from '../layout/use-is-narrow';
 import { Text } from '../text';
 
 const ICON_SIZE = 72;
@@ -27,9 +29,10 @@ export function EmptyState({
   secondaryAction,
   children,
 }: EmptyStateProps) {
+  const isNarrow = useIsNarrow();
   return (
     <FadeIn>
-      <View className="items-center gap-5 py-10">
+      <View className={clsx('items-center', isNarrow ? 'gap-4 py-5' : 'gap-5 py-10')}>
         {art}
         <View className="max-w-[320px] gap-1.5 px-2">
           <Text role="heading" preset="title" className="text-center">

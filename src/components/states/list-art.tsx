@@ -6,6 +6,7 @@ import { radii } from '@/theme/tokens';
 import { Card } from '../card';
 import { IconCircle } from '../icon';
 import { Illustration } from '../illustration';
+import { useIsNarrow } from '../layout/use-is-narrow';
 
 const THUMBNAIL_STYLE = { width: 48, height: 48, borderRadius: radii.button };
 
@@ -22,34 +23,32 @@ function ArtRow({ opacity, children }: { opacity: number; children: ReactNode })
   );
 }
 
-export function TourListArt() {
+/** A small phone shows one row fewer, which keeps the empty state's action above the tab bar. */
+function ListArt({ images }: { images: ReactNode[] }) {
+  const opacities = useIsNarrow() ? [1, 0.45] : [1, 0.6, 0.25];
   return (
     <View aria-hidden className="w-full gap-2.5 px-3.5">
-      <ArtRow opacity={1}>
-        <Illustration name="loft" style={THUMBNAIL_STYLE} />
-      </ArtRow>
-      <ArtRow opacity={0.6}>
-        <Illustration name="villa" style={THUMBNAIL_STYLE} />
-      </ArtRow>
-      <ArtRow opacity={0.25}>
-        <Illustration name="cafe" style={THUMBNAIL_STYLE} />
-      </ArtRow>
+      {opacities.map((opacity, index) => (
+        <ArtRow key={opacity} opacity={opacity}>
+          {images[index]}
+        </ArtRow>
+      ))}
     </View>
   );
 }
 
+export function TourListArt() {
+  const images = (['loft', 'villa', 'cafe'] as const).map((name) => (
+    <Illustration key={name} name={name} style={THUMBNAIL_STYLE} />
+  ));
+  return <ListArt images={images} />;
+}
+
 export function ClientListArt() {
-  return (
-    <View aria-hidden className="w-full gap-2.5 px-3.5">
-      <ArtRow opacity={1}>
-        <IconCircle name="business-outline" tone="primary" size={48} />
-      </ArtRow>
-      <ArtRow opacity={0.6}>
-        <IconCircle name="home-outline" tone="warning" size={48} />
-      </ArtRow>
-      <ArtRow opacity={0.25}>
-        <IconCircle name="cafe-outline" tone="info" size={48} />
-      </ArtRow>
-    </View>
-  );
+  const images = [
+    <IconCircle key="business" name="business-outline" tone="primary" size={48} />,
+    <IconCircle key="home" name="home-outline" tone="warning" size={48} />,
+    <IconCircle key="cafe" name="cafe-outline" tone="info" size={48} />,
+  ];
+  return <ListArt images={images} />;
 }

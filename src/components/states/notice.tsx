@@ -5,6 +5,7 @@ import { colors, tones, type Tone } from '@/theme/tokens';
 
 import { TextButton, type Action } from '../button';
 import { Icon, type IconName } from '../icon';
+import { useIsNarrow } from '../layout/use-is-narrow';
 import { Text } from '../text';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -34,6 +35,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const { fill, text } = tones[tone];
+  const isNarrow = useIsNarrow();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -52,8 +54,13 @@ export function Notice({
           <Text preset="secondary" color={text}>
             {message}
           </Text>
+          {action && isNarrow && (
+            <TextButton {...action} color={text} className="-mb-3 -mt-2 self-start" />
+          )}
         </View>
-        {action && <TextButton {...action} color={text} className="-my-3 max-w-[40%]" />}
+        {action && !isNarrow && (
+          <TextButton {...action} color={text} className="-my-3 max-w-[40%]" />
+        )}
       </View>
       {children}
     </View>
