@@ -8,8 +8,12 @@ const WORD_SEPARATOR = /[\s\p{Cc}<>"“”„«»\u3001-\u3011，！？（）]+|
 const SCHEME = /https?:\/\/|(?<![a-z])(?:[a-z]+:\/\/|(?:javascript|data|file|blob):(?=.))/i;
 const BARE_DOMAIN = /^(?:\/\/)?(?:[\p{L}\d-]+\.)+\p{L}[\p{L}\d-]+(?::\d+)?(?:[/?#]|$)/u;
 const LEADING_PUNCTUATION = /^[([{'‘*]+/;
-const TRAILING_PUNCTUATION = new Set(".,;:!?'’*…");
-const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
+const TRAILING_PUNCTUATION = ".,;:!?'’*…";
+const BRACKET_PAIRS = [
+  ['(', ')'],
+  ['[', ']'],
+  ['{', '}'],
+] as const;
 
 /** Returns the URL candidates in a link, an embed snippet or a sentence. None is validated. */
 export function extractUrls(text: string): string[] {
@@ -62,14 +66,12 @@ function extractUrlsFromText(text: string): string[] {
 
 /** Removes sentence punctuation, and closing brackets that `word` does not open. */
 function trimTrailingPunctuation(word: string): string {
+  const unmatchedBrackets = BRACKET_PAIRS.filter(([opening]) => !word.includes(opening)).map(
+    ([, closing]) => closing,
+  );
+  const trimmedCharacters = new Set([...TRAILING_PUNCTUATION, ...unmatchedBrackets]);
   let end = word.length;
-  while (end > 0) {
-    const character = word.charAt(end - 1);
-    const openingBracket = OPENING_BRACKETS[character];
-    const isUnmatchedBracket = openingBracket !== undefined && !word.includes(openingBracket);
-    if (!TRAILING_PUNCTUATION.has(character) && !isUnmatchedBracket) break;
-    end -= 1;
-  }
+  while (trimmedCharacters.has(word.charAt(end - 1))) end -= 1;
   return word.slice(0, end);
 }
 
