@@ -4,7 +4,7 @@ import { formatCount, pluralize } from '@/lib/pluralize';
 
 import { type Charge, sumCharges } from './charges';
 
-export type RenewalNotice = { subject: string; body: string };
+type RenewalNotice = { subject: string; body: string };
 
 type NoticeInput = {
   charges: Charge[];
@@ -68,11 +68,4 @@ function describeTotal(charges: Charge[]): string | null {
   if (totals.length === 0) return null;
   const isComplete = charges.every((charge) => charge.price !== null);
   return `${isComplete ? 'Total' : 'Total so far'}: ${totals.map(formatMoney).join(' + ')}`;
-}
-
-/** Builds an RFC 6068 URL. Every value is percent-encoded, so it cannot add a header. */
-export function createMailtoUrl(address: string, { subject, body }: RenewalNotice): string {
-  const recipient = address.split('@').map(encodeURIComponent).join('@');
-  const encodedBody = encodeURIComponent(body.replaceAll('\n', '\r\n'));
-  return `mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodedBody}`;
 }

@@ -4,10 +4,11 @@ import { openURL } from 'expo-linking';
 import { useStudio } from '@/api/account';
 import { getClientsQueryOptions } from '@/features/clients/queries';
 import { getToday } from '@/lib/dates';
+import { createMailtoUrl } from '@/lib/mailto';
 import { useServices } from '@/services/services';
 
 import type { ClientGroup } from './charges';
-import { createMailtoUrl, createRenewalNotice } from './renewal-notice';
+import { createRenewalNotice } from './renewal-notice';
 
 /** Returns a function that hands the renewal notice of `group` to the user's own apps. */
 export function useEmailClient({

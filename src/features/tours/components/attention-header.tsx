@@ -25,8 +25,8 @@ export function AttentionHeader({ list, isSelecting, onStartSelection }: Attenti
   const canEdit = useCanEditStudio();
   const { rankedTours, filter, setFilter } = list;
   const hasTours = rankedTours.length > 0;
-  const isSummaryShown =
-    studio.hasPaidFeatures && hasTours && !isOffline && !isSelecting && filter !== 'to_invoice';
+  const isBrowsing = !isSelecting && list.searchQuery === '' && filter !== 'to_invoice';
+  const isSummaryShown = studio.hasPaidFeatures && hasTours && !isOffline && isBrowsing;
 
   return (
     <View className="gap-3">
