@@ -1,7 +1,3 @@
-import { once } from 'node:events';
-import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   captureLogLines,
@@ -11,39 +7,20 @@ import {
 } from '../../../test/alerts.ts';
 import { context } from '../../../test/context.ts';
 import { createClient, createMember, createOwner, createUser } from '../../../test/factories.ts';
+import { startSmtpServer } from '../../../test/smtp-server.ts';
 import { pendingDeliveries } from '../../db/schema/alerts.ts';
 import { createMailer } from '../../mail/mailer.ts';
 
 let owner;
-let receivedEmails;
-let isMailboxFull;
+let mailbox;
 
 beforeEach(async () => {
   owner = await createOwner({ plan: 'studio', email: 'maya@example.com' });
-  receivedEmails = [];
-  isMailboxFull = false;
-
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo({ address }, _session, callback) {
-      const error = Object.assign(new Error(`${address} is over quota`), { responseCode: 452 });
-      callback(isMailboxFull ? error : null);
-    },
-    async onData(stream, _session, callback) {
-      receivedEmails.push(await PostalMime.parse(await buffer(stream)));
-      callback();
-    },
-  });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const SMTP_URL = `smtp://127.0.0.1:${listener.address().port}`;
-  context.mailer = createMailer({ ...context.config, SMTP_URL });
-  return () => new Promise((resolve) => smtpServer.close(resolve));
+  mailbox = await startSmtpServer();
 });
 
 function getReceivedAddresses() {
-  return receivedEmails.map((email) => email.to[0].address);
+  return mailbox.emails.map((email) => email.to[0].address);
 }
 
 describe('an alert e-mail', () => {
@@ -53,7 +30,7 @@ describe('an alert e-mail', () => {
 
     await runDelivery();
 
-    expect(receivedEmails).toMatchObject([
+    expect(mailbox.emails).toMatchObject([
       {
         from: { address: 'no-reply@panokeep.example' },
         to: [{ address: 'maya@example.com' }],
@@ -68,9 +45,9 @@ describe('an alert e-mail', () => {
 
     await runDelivery();
 
-    expect(receivedEmails[0][part]).toContain('The hosting term ends on January 17, 2027.');
-    expect(receivedEmails[0][part]).toContain('the page was not found');
-    expect(receivedEmails[0][part]).toContain(tour.url);
+    expect(mailbox.emails[0][part]).toContain('The hosting term ends on January 17, 2027.');
+    expect(mailbox.emails[0][part]).toContain('the page was not found');
+    expect(mailbox.emails[0][part]).toContain(tour.url);
   });
 
   it('shows markup in a title as text', async () => {
@@ -78,8 +55,8 @@ describe('an alert e-mail', () => {
 
     await runDelivery();
 
-    expect(receivedEmails[0].html).toContain('&lt;b&gt;Loft&lt;/b&gt;');
-    expect(receivedEmails[0].html).not.toContain('<b>');
+    expect(mailbox.emails[0].html).toContain('&lt;b&gt;Loft&lt;/b&gt;');
+    expect(mailbox.emails[0].html).not.toContain('<b>');
   });
 
   it('lists 50 alerts and counts the rest', async () => {
@@ -87,16 +64,16 @@ describe('an alert e-mail', () => {
 
     await runDelivery();
 
-    expect(receivedEmails[0].html.match(/<h2/g)).toHaveLength(50);
-    expect(receivedEmails[0].text).toContain('See 150 more under Alerts in the app.');
+    expect(mailbox.emails[0].html.match(/<h2/g)).toHaveLength(50);
+    expect(mailbox.emails[0].text).toContain('See 150 more under Alerts in the app.');
   });
 
   it('is sent on the next run after the SMTP server refuses it', async () => {
     await insertRemindedTours(owner, 1);
-    isMailboxFull = true;
+    mailbox.isFull = true;
     await runDelivery();
 
-    isMailboxFull = false;
+    mailbox.isFull = false;
     await runDelivery();
 
     expect(getReceivedAddresses()).toEqual(['maya@example.com']);
@@ -105,7 +82,7 @@ describe('an alert e-mail', () => {
   it('has its refusal logged without the address', async () => {
     const logLines = captureLogLines();
     await insertRemindedTours(owner, 1);
-    isMailboxFull = true;
+    mailbox.isFull = true;
 
     await runDelivery();
 
@@ -137,7 +114,7 @@ describe('the e-mail switch', () => {
     await owner.put('/me/email-alerts').send({ isEnabled: false });
     await runDelivery();
 
-    expect(receivedEmails).toEqual([]);
+    expect(mailbox.emails).toEqual([]);
   });
 
   it('can be turned on again', async () => {
