@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { layout } from '@/theme/tokens';
+
 import type { Option } from './option';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -52,13 +54,14 @@ export function ChipRow<Value extends string | number>({
   disabled,
 }: ChipRowProps<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
-  const chipCenters = useRef(new Map<Value | null, number>());
+  const chipEndOffsets = useRef(new Map<Value | null, number>());
   const windowWidth = useWindowDimensions().width;
 
   // `value` can also change from outside the row, to a chip that is scrolled out of view.
   useEffect(() => {
-    const center = chipCenters.current.get(value);
-    if (center !== undefined) scrollViewRef.current?.scrollTo({ x: center - windowWidth / 2 });
+    const endOffset = chipEndOffsets.current.get(value);
+    if (endOffset === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(endOffset + layout.gutter - windowWidth, 0) });
   }, [value, windowWidth]);
 
   return (
@@ -77,8 +80,8 @@ export function ChipRow<Value extends string | number>({
           isSelected={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent: { layout } }) =>
-            chipCenters.current.set(option.value, layout.x + layout.width / 2)
+          onLayout={({ nativeEvent: { layout: frame } }) =>
+            chipEndOffsets.current.set(option.value, frame.x + frame.width)
           }
         />
       ))}

@@ -61,6 +61,7 @@ export interface ValueCellProps extends FieldProps {
 
 /** A cell whose value is chosen in a picker. */
 export function ValueCell({ value, placeholder, icon = 'chevron-down', ...props }: ValueCellProps) {
+  const isUnset = value === null || value === placeholder;
   const trailing = icon && (
     <View className="pl-1 pr-3">
       <Icon name={icon} size={18} color="text-muted" />
@@ -68,7 +69,7 @@ export function ValueCell({ value, placeholder, icon = 'chevron-down', ...props 
   );
   return (
     <FieldCell {...props} trailing={trailing}>
-      <Text preset="value" color={value === null ? 'text-muted' : 'text'} numberOfLines={2}>
+      <Text preset="value" color={isUnset ? 'text-muted' : 'text'} numberOfLines={2}>
         {value ?? placeholder ?? 'Choose'}
       </Text>
     </FieldCell>

@@ -95,12 +95,14 @@ export function BulkEditFields({ control, sharedCurrency }: BulkEditFieldsProps)
           name="invoiceStatus"
           label="Invoice"
           options={INVOICE_OPTIONS}
+          placeholder={PLACEHOLDER}
         />
         <FormSelectField
           control={control}
           name="gallery"
           label="Gallery"
           options={GALLERY_OPTIONS}
+          placeholder={PLACEHOLDER}
         />
       </FieldRow>
     </FieldGroup>
