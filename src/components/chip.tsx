@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { formatNumber } from '@/lib/pluralize';
 import { layout } from '@/theme/tokens';
 
 import type { Option } from './option';
@@ -76,7 +77,11 @@ export function ChipRow<Value extends string | number>({
       {options.map((option) => (
         <Chip
           key={option.value}
-          label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+          label={
+            option.count === undefined
+              ? option.label
+              : `${option.label} ${formatNumber(option.count)}`
+          }
           isSelected={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}

@@ -32,7 +32,7 @@ export function ClientOverview({ client, tours }: { client: Client; tours: Tour[
         </View>
       </View>
       <ContactActions client={client} />
-      <Card className="flex-row justify-between gap-3">
+      <Card className="flex-row flex-wrap gap-3">
         <Figure label="Tours" value={formatNumber(tourCount)} />
         <Figure
           label="Next expiry"
@@ -78,7 +78,7 @@ function ContactActions({ client: { id, email, phone } }: { client: Client }) {
 
 function Figure({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible className="shrink grow">
+    <View accessible className="max-w-full grow">
       <Text preset="caption" color="text-muted">
         {label}
       </Text>

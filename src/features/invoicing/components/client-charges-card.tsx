@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsOffline } from '@/api/connectivity';
-import { Button, Card, IconButton, MenuSheet, Text, TextButton } from '@/components';
+import { Button, Card, IconButton, MenuSheet, Text, TextButton, useIsNarrow } from '@/components';
 import type { Tour } from '@/features/tours/types';
 import { formatShortMoney } from '@/lib/money';
 import { formatCount } from '@/lib/pluralize';
@@ -29,6 +29,7 @@ interface ClientChargesCardProps {
 
 export function ClientChargesCard({ stage, group, onEditTours }: ClientChargesCardProps) {
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrow();
   const { runAction, pendingAction, sheetGroup, openSheet, setOpenSheet } = useChargeActions(
     group,
     onEditTours,
@@ -57,19 +58,19 @@ export function ClientChargesCard({ stage, group, onEditTours }: ClientChargesCa
         )}
       </View>
       <ChargeRows charges={group.charges} />
-      <View className="mt-1 flex-row gap-2">
+      <View className="mt-1 flex-row flex-wrap gap-2">
         {actions.slice(0, BUTTON_COUNT).map((action, index) => (
           <Button
             key={action}
             label={ACTION_LABELS[action].label}
             aria-label={`${ACTION_LABELS[action].label}: ${name}`}
-            icon={action === 'emailClient' ? ACTION_LABELS[action].icon : undefined}
+            icon={action === 'emailClient' && !isNarrow ? ACTION_LABELS[action].icon : undefined}
             variant={index === 0 ? 'primary' : 'secondary'}
             size="compact"
             isLoading={pendingAction === action}
             disabled={isDisabled}
             onPress={() => runAction(action)}
-            className="flex-auto"
+            className="grow"
           />
         ))}
       </View>
@@ -140,7 +141,7 @@ function ChargeRows({ charges }: { charges: Charge[] }) {
   const hiddenCount = charges.length - rowCount;
 
   return (
-    <View className="gap-1">
+    <View className="gap-1.5">
       {charges.slice(0, rowCount).map((charge) => (
         <ChargeRow key={charge.id} charge={charge} />
       ))}

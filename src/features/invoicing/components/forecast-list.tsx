@@ -34,7 +34,9 @@ export function ForecastList(props: ForecastListProps) {
     <View className="gap-3">
       {isOffline && <OfflineBanner message="These figures may be out of date." />}
       <View>
-        <Text preset="display">{formatShortMoney(total)}</Text>
+        <Text preset="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatShortMoney(total)}
+        </Text>
         <Text color="text-muted">
           from {formatCount(renewalCount, 'renewal')}
           {unpricedTourCount > 0 &&

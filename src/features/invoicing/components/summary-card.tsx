@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '@/components';
 import type { RankedTour } from '@/features/tours/attention';
-import { formatShortMoney, formatTotals, type Money } from '@/lib/money';
+import { formatShortMoney, type Money } from '@/lib/money';
 import { useToday } from '@/lib/use-today';
 
 import { getSummary } from '../summary';
@@ -66,11 +66,17 @@ function SummaryFigure({ label, totals: [mainTotal, ...otherTotals], color }: Su
       <Text preset="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {mainTotal ? formatShortMoney(mainTotal) : 'No prices'}
       </Text>
-      {otherTotals.length > 0 && (
-        <Text preset="caption" color="on-primary-muted">
-          + {formatTotals(otherTotals)}
+      {otherTotals.map((total) => (
+        <Text
+          key={total.currency}
+          preset="caption"
+          color="on-primary-muted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          + {formatShortMoney(total)}
         </Text>
-      )}
+      ))}
     </View>
   );
 }

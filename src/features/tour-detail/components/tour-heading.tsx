@@ -21,20 +21,22 @@ export function TourHeading({ tour }: { tour: Tour }) {
         </Text>
         <TourPills tour={tour} />
       </View>
-      <View className="flex-row flex-wrap gap-x-1">
+      <View className="flex-row gap-1">
         {clientId !== null && (
           <Touchable
             role="link"
             hitSlop={CLIENT_HIT_SLOP}
-            className="max-w-full"
+            className="max-w-[50%]"
             onPress={() => navigation.navigate('ClientDetail', { clientId })}
           >
-            <Text weight="medium" color="primary">
+            <Text weight="medium" color="primary" numberOfLines={1}>
               {clientName}
             </Text>
           </Touchable>
         )}
-        <Text color="text-muted">{clientId === null ? details : `• ${details}`}</Text>
+        <Text color="text-muted" numberOfLines={1} className="shrink">
+          {clientId === null ? details : `• ${details}`}
+        </Text>
       </View>
     </View>
   );
