@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/errors';
+import { useCanEditStudio } from '@/api/use-can-edit-studio';
 import { LockedNotice, Notice, ScreenHeader, ScrollScreen } from '@/components';
 
 import { ImportOfflineBanner } from '../components/import-offline-banner';
@@ -22,7 +23,8 @@ export function SourceStep({ onPaste, onSpreadsheetRead }: SourceStepProps) {
   const { isReadOnly } = useStudio().data;
   const isOffline = useIsOffline();
   const picking = usePickSpreadsheet();
-  const isDisabled = isOffline || isReadOnly || picking.isPending;
+  const canEditStudio = useCanEditStudio();
+  const isDisabled = !canEditStudio || picking.isPending;
 
   function pickSpreadsheet() {
     picking.mutate(undefined, {
