@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
+import PickerSelect from 'react-native-picker-select';
 
 import { buildMe, buildStudio } from '../../../../test/api/account-factory';
 import { createFakeServer, createProblem } from '../../../../test/api/fake-server';
@@ -181,7 +182,7 @@ describe('questions', () => {
   it('imports with the currency chosen for a sign', async () => {
     const server = await pickFileWithLayout({ currencies: [{ sign: '$', currency: 'USD' }] });
     await press('Continue');
-    await waitFor(() => expect(server.getRequests('get', '/currencies')).toHaveLength(1));
+    await waitFor(() => expect(screen.UNSAFE_getByType(PickerSelect).props.items).not.toEqual([]));
 
     await act(async () => fireEvent(screen.getByTestId('Currency picker'), 'valueChange', 'EUR'));
     await press('Preview');
