@@ -44,7 +44,13 @@ export function FieldCell({ label, error, trailing, children, ...state }: FieldC
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" preset="caption" color="danger" className="px-3.5 pb-2">
+        <Text
+          role="alert"
+          aria-live="polite"
+          preset="caption"
+          color="danger"
+          className="px-3.5 pb-2"
+        >
           {error}
         </Text>
       ) : null}

@@ -61,6 +61,7 @@ export function TextField({
           <Input
             ref={inputRef}
             aria-label={label}
+            accessibilityHint={error}
             editable={!disabled}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             className={inputProps.multiline ? 'min-h-[66px] flex-1' : 'min-h-[22px] flex-1'}

@@ -24,7 +24,7 @@ export function BulkArchiveSheet({ tours, isOpen, onClose, onDone }: BulkSheetPr
       error={error && getErrorMessage(error)}
     >
       <Notice
-        tone="primary"
+        icon="bulb-outline"
         message={`Remember to free the ${pluralize(tours.length, 'slot')} at your host too.`}
       />
     </ConfirmSheet>
