@@ -107,6 +107,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
           trailing={
             <TextButton
               label="Add"
+              className="px-3.5"
               disabled={isDisabled || form.customText === ''}
               onPress={form.addCustomLead}
             />
