@@ -1,6 +1,7 @@
 import { DrizzleQueryError, sql, type Column, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import pg from 'pg';
 import type { Database } from './client.ts';
 
@@ -22,6 +23,28 @@ export function isUniqueViolation(error: unknown): boolean {
 /** Like `inArray`, with one parameter for any number of values. */
 export function isAnyOf(column: Column, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/**
+ * For long lists, where Drizzle's mapping of each value costs more than the query. Values arrive as
+ * the driver parses them, so `columns` must hold no timestamp or bigint.
+ */
+export async function selectPlainRows<Columns extends Record<string, Column | SQL>>(
+  db: Database,
+  columns: Columns,
+  clauses: SQL,
+): Promise<SelectResultFields<Columns>[]> {
+  const selection = Object.entries(columns).map(
+    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+  );
+  const { rows } = await db.execute(sql`select ${sql.join(selection, sql`, `)} ${clauses}`);
+  return rows as SelectResultFields<Columns>[];
+}
+
+/** A timestamp column as ISO 8601 text in UTC. */
+export function formatInstant<InstantColumn extends Column>(column: InstantColumn) {
+  type Text = InstantColumn['_']['notNull'] extends true ? string : string | null;
+  return sql<Text>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 // The batch writes send all rows as one JSON parameter. Every row must have the first row's keys.

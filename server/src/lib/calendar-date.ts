@@ -5,8 +5,13 @@ import { DAY_MS } from './clock.ts';
 
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 function toCalendarDate(timestampMs: number): string {
-  return new Date(timestampMs).toISOString().slice(0, 10);
+  const date = new Date(timestampMs);
+  return `${date.getUTCFullYear()}-${padNumber(date.getUTCMonth() + 1)}-${padNumber(date.getUTCDate())}`;
 }
 
 export function getDateInTimeZone(instant: Date, timeZone: string): string {

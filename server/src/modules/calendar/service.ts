@@ -1,5 +1,6 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
+import { selectPlainRows } from '../../db/queries.ts';
 import { calendarFeeds } from '../../db/schema/calendar.ts';
 import { clients } from '../../db/schema/clients.ts';
 import { studios } from '../../db/schema/studios.ts';
@@ -40,21 +41,25 @@ export async function deleteCalendarFeed({ db }: Dependencies, member: Member): 
 }
 
 function listDatedTours(db: Database, studioId: string): Promise<CalendarTour[]> {
-  return db
-    .select({
-      id: tours.id,
-      title: tours.title,
-      url: tours.url,
-      clientName: clients.name,
-      termEndDate: sql<string>`to_char(${tours.termEndDate}, 'YYYYMMDD')`,
-      updatedAt: sql<string>`to_char(${tours.updatedAt} at time zone 'UTC', 'YYYYMMDD"T"HH24MISS"Z"')`,
-    })
-    .from(tours)
-    .leftJoin(clients, eq(clients.id, tours.clientId))
-    .where(
-      and(eq(tours.studioId, studioId), eq(tours.isArchived, false), isNotNull(tours.termEndDate)),
-    )
-    .orderBy(tours.sequenceNumber);
+  const columns = {
+    id: tours.id,
+    title: tours.title,
+    url: tours.url,
+    clientName: sql<string | null>`${clients.name}`,
+    termEndDate: sql<string>`to_char(${tours.termEndDate}, 'YYYYMMDD')`,
+    updatedAt: sql<string>`to_char(${tours.updatedAt} at time zone 'UTC', 'YYYYMMDD"T"HH24MISS"Z"')`,
+  };
+  const isListed = and(
+    eq(tours.studioId, studioId),
+    eq(tours.isArchived, false),
+    isNotNull(tours.termEndDate),
+  );
+  return selectPlainRows(
+    db,
+    columns,
+    sql`from ${tours} left join ${clients} on ${eq(clients.id, tours.clientId)}
+      where ${isListed} order by ${tours.sequenceNumber}`,
+  );
 }
 
 /** On Free the calendar is empty and not missing, so a subscription resumes after an upgrade. */

@@ -1,4 +1,5 @@
-import { and, desc, eq, gt, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { formatInstant, selectPlainRows } from '../../db/queries.ts';
 import { clients } from '../../db/schema/clients.ts';
 import { tours } from '../../db/schema/tours.ts';
 import { NotFoundError } from '../../http/errors.ts';
@@ -13,14 +14,13 @@ const PAGE_SIZE = 1000;
 
 const tourColumns = {
   id: tours.id,
-  sequenceNumber: tours.sequenceNumber,
   url: tours.url,
   host: tours.host,
   hostName: tours.hostName,
   title: tours.title,
   notes: tours.notes,
   clientId: tours.clientId,
-  clientName: clients.name,
+  clientName: sql<string | null>`${clients.name}`,
   termEndDate: tours.termEndDate,
   termAnchorDay: tours.termAnchorDay,
   termMonths: tours.termMonths,
@@ -29,59 +29,66 @@ const tourColumns = {
   invoiceStatus: tours.invoiceStatus,
   invoiceTerm: tours.invoiceTerm,
   health: tours.health,
-  lastCheckedAt: tours.lastCheckedAt,
+  lastCheckedAt: formatInstant(tours.lastCheckedAt),
   consecutiveFailures: tours.consecutiveFailures,
   isSoft404: tours.isSoft404,
-  inconclusiveSince: tours.inconclusiveSince,
-  thumbnailId: tours.thumbnailId,
+  inconclusiveSince: formatInstant(tours.inconclusiveSince),
   inGallery: tours.inGallery,
   galleryOrder: tours.galleryOrder,
   source: tours.source,
   isArchived: tours.isArchived,
-  createdAt: tours.createdAt,
-  updatedAt: tours.updatedAt,
+  createdAt: formatInstant(tours.createdAt),
+  updatedAt: formatInstant(tours.updatedAt),
 };
 
-function selectTours({ db }: StudioContext, condition: SQL | undefined) {
-  return db
-    .select(tourColumns)
-    .from(tours)
-    .leftJoin(clients, eq(clients.id, tours.clientId))
-    .where(condition)
-    .orderBy(tours.sequenceNumber);
-}
-
-async function presentTours(
-  context: StudioContext,
-  rows: Awaited<ReturnType<typeof selectTours>>,
-): Promise<Tour[]> {
+async function loadTours(context: StudioContext, condition: SQL | undefined): Promise<Tour[]> {
+  const { db, config } = context;
+  const thumbnailUrlPrefix = getThumbnailUrl(config.PUBLIC_BASE_URL, '');
+  const thumbnailUrl = sql<string | null>`${thumbnailUrlPrefix} || ${tours.thumbnailId}`;
+  const rows = await selectPlainRows(
+    db,
+    { ...tourColumns, thumbnailUrl },
+    sql`from ${tours} left join ${clients} on ${eq(clients.id, tours.clientId)}
+      where ${condition} order by ${tours.sequenceNumber}`,
+  );
   const isReadOnly = await loadReadOnlyPredicate(context);
   const renewalsByTourId = await loadUnsettledRenewals(
-    context.db,
+    db,
     rows.map((row) => row.id),
   );
-  return rows.map(({ sequenceNumber, thumbnailId, ...tour }) => ({
-    ...tour,
-    nextTermEndDate: getNextTermEndDate(tour),
-    renewalInvoiceStatus: getRenewalInvoiceStatus(tour),
-    unsettledRenewals: renewalsByTourId.get(tour.id) ?? [],
-    thumbnailUrl: thumbnailId && getThumbnailUrl(context.config.PUBLIC_BASE_URL, thumbnailId),
-    isReadOnly: isReadOnly(tour.id),
+
+  // The spread comes last, because V8 is several times slower at adding properties after one.
+  return rows.map((row) => ({
+    nextTermEndDate: getNextTermEndDate(row),
+    renewalInvoiceStatus: getRenewalInvoiceStatus(row),
+    unsettledRenewals: renewalsByTourId.get(row.id) ?? [],
+    isReadOnly: isReadOnly(row.id),
+    ...row,
   }));
 }
 
+/** A cursor is the sequenceNumber of its page's first tour. */
 export async function listTours(context: StudioContext, cursor = '0') {
-  const rows = await selectTours(
-    context,
-    and(eq(tours.studioId, context.studio.id), gt(tours.sequenceNumber, Number(cursor))),
-  ).limit(PAGE_SIZE + 1);
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  const nextCursor = rows.length > PAGE_SIZE ? String(pageRows.at(-1)?.sequenceNumber) : null;
-  return { items: await presentTours(context, pageRows), nextCursor };
+  const isFromCursor = and(
+    eq(tours.studioId, context.studio.id),
+    gte(tours.sequenceNumber, Number(cursor)),
+  );
+  const [nextPage] = await context.db
+    .select({ start: tours.sequenceNumber })
+    .from(tours)
+    .where(isFromCursor)
+    .orderBy(tours.sequenceNumber)
+    .offset(PAGE_SIZE)
+    .limit(1);
+  const isOnPage = and(isFromCursor, nextPage && lt(tours.sequenceNumber, nextPage.start));
+  return {
+    items: await loadTours(context, isOnPage),
+    nextCursor: nextPage ? String(nextPage.start) : null,
+  };
 }
 
-export async function getTours(context: StudioContext, tourIds: string[]): Promise<Tour[]> {
-  return presentTours(context, await selectTours(context, matchStudioTours(context, tourIds)));
+export function getTours(context: StudioContext, tourIds: string[]): Promise<Tour[]> {
+  return loadTours(context, matchStudioTours(context, tourIds));
 }
 
 export async function getTour(context: StudioContext, tourId: string): Promise<Tour> {

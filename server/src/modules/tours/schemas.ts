@@ -8,7 +8,6 @@ import {
   createLineSchema,
   currencySchema,
   idSchema,
-  instantSchema,
   notesSchema,
   storableTextSchema,
 } from '../../http/schemas.ts';
@@ -115,18 +114,18 @@ export const tourSchema = z
     renewalInvoiceStatus: invoiceStatusSchema.describe('The default status of the next renewal'),
     unsettledRenewals: z.array(unsettledRenewalSchema).describe('Oldest first'),
     health: z.enum(healthEnum.enumValues),
-    lastCheckedAt: instantSchema.nullable(),
+    lastCheckedAt: z.iso.datetime().nullable(),
     consecutiveFailures: z.int(),
     isSoft404: z.boolean(),
-    inconclusiveSince: instantSchema.nullable(),
+    inconclusiveSince: z.iso.datetime().nullable(),
     thumbnailUrl: z.string().nullable(),
     inGallery: z.boolean(),
     galleryOrder: z.int(),
     source: z.enum(sourceEnum.enumValues),
     isArchived: z.boolean(),
     isReadOnly: z.boolean(),
-    createdAt: instantSchema,
-    updatedAt: instantSchema,
+    createdAt: z.iso.datetime(),
+    updatedAt: z.iso.datetime(),
   })
   .meta({ id: 'Tour' });
 
