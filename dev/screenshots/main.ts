@@ -102,7 +102,7 @@ async function captureFeature(phone: Phone, serverUrl: string, feature: string) 
       await page.goto('about:blank');
     }
     for (const event of SCENARIO_EVENTS) page.removeAllListeners(event);
-    await phone.resetNetwork();
+    await phone.resetPage();
   }
   return screenshots;
 }

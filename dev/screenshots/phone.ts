@@ -49,11 +49,13 @@ export async function openPhone(browser: Browser, { previewUrl, serverUrl, width
     await page.getByRole('button', { name: 'Continue with Google' }).waitFor();
   }
 
-  async function resetNetwork() {
+  /** Undoes what a scenario did to the network and the permissions. */
+  async function resetPage() {
+    await page.context().clearPermissions();
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.context().setOffline(false);
   }
 
   await setWidth(width);
-  return { page, setWidth, startApp, resetNetwork };
+  return { page, setWidth, startApp, resetPage };
 }

@@ -47,7 +47,8 @@ export function Button({
   className,
   'aria-label': accessibleName = label,
 }: ButtonProps) {
-  const { fill, text } = disabled && !isLoading ? DISABLED_VARIANT : VARIANTS[variant];
+  const isDimmed = disabled && !isLoading;
+  const { fill, text } = isDimmed ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibleName}
@@ -59,6 +60,7 @@ export function Button({
         'flex-row items-center justify-center gap-2 py-2',
         size === 'regular' ? 'min-h-[52px]' : 'min-h-11',
         variant === 'dark' ? 'rounded-full px-9' : 'rounded-button px-3',
+        isDimmed && 'opacity-60',
         className,
       )}
     >

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -10,7 +11,7 @@ const ACTION_TOAST_DURATION_MS = 8000;
 const ACTION_WIDTH = 64;
 
 // Toasts start below the screen's header, so that its buttons stay within reach.
-const HEADER_HEIGHT = 64;
+const HEADER_HEIGHT = 74;
 
 // By default the action is on a line of its own below the text.
 const TRAILING_ACTION_STYLES = {
@@ -26,6 +27,8 @@ export function Toasts() {
       offset={insets.top + HEADER_HEIGHT}
       theme="dark"
       visibleToasts={2}
+      // Unstacked, sonner-native overlaps toasts of different heights at the top of the screen.
+      enableStacking
       icons={{
         success: <Icon name="checkmark-circle" color="success-soft" />,
         error: <Icon name="alert-circle" color="danger-soft" />,
@@ -47,11 +50,18 @@ export function Toasts() {
   );
 }
 
+/** A toast is a live region, which only Android reads aloud. */
+function announceOnIos(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showToast(message: string): void {
+  announceOnIos(message);
   toast.success(message);
 }
 
 export function showErrorToast(message: string): void {
+  announceOnIos(message);
   toast.error(message);
 }
 
@@ -61,6 +71,7 @@ function showToastWithAction(
   action: Action,
   description?: string,
 ): void {
+  announceOnIos(message);
   const toastId = toast[variant](message, {
     description,
     duration: ACTION_TOAST_DURATION_MS,

@@ -46,15 +46,19 @@ export const scenarios: Scenarios = {
     await capture('offline');
   },
 
-  async loading({ createOwner, signIn, stallRequests, capture }) {
+  async loading({ createOwner, signIn, page, stallRequests, scroll, capture }) {
     await stallRequests('/paired-browsers');
     await signIn((await createOwner('free')).email, PATH);
+    await page.getByText('Connected browsers').waitFor();
+    await scroll(600);
     await capture('loading');
   },
 
-  async error({ createOwner, signIn, failRequests, capture }) {
+  async error({ createOwner, signIn, page, failRequests, scroll, capture }) {
     await failRequests('/paired-browsers');
     await signIn((await createOwner('free')).email, PATH);
+    await page.getByText('Connected browsers').waitFor();
+    await scroll(600);
     await capture('error');
   },
 };

@@ -68,6 +68,8 @@ export interface ValueCellProps extends FieldProps {
 /** A cell whose value is chosen in a picker. */
 export function ValueCell({ value, placeholder, icon = 'chevron-down', ...props }: ValueCellProps) {
   const isUnset = value === null || value === placeholder;
+  // A single word, such as a domain, is truncated rather than broken across lines.
+  const lineCount = value?.includes(' ') ? 2 : 1;
   const trailing = icon && (
     <View className="pl-1 pr-3">
       <Icon name={icon} size={18} color="text-muted" />
@@ -75,7 +77,7 @@ export function ValueCell({ value, placeholder, icon = 'chevron-down', ...props 
   );
   return (
     <FieldCell {...props} trailing={trailing}>
-      <Text preset="value" color={isUnset ? 'text-muted' : 'text'} numberOfLines={2}>
+      <Text preset="value" color={isUnset ? 'text-muted' : 'text'} numberOfLines={lineCount}>
         {value ?? placeholder ?? 'Choose'}
       </Text>
     </FieldCell>

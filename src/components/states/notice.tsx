@@ -55,7 +55,7 @@ export function Notice({
             {message}
           </Text>
           {action && isNarrow && (
-            <TextButton {...action} color={text} className="-mb-3 -mt-2 self-start" />
+            <TextButton {...action} color={text} className="-mb-3 -mt-2 self-start pr-4" />
           )}
         </View>
         {action && !isNarrow && (
