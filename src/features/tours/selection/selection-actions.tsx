@@ -31,7 +31,7 @@ export function SelectionActions({ tours, isArchiveShown, onEdit, onDone }: Sele
         variant="dangerTint"
         disabled={isOffline || tours.length === 0}
         onPress={() => setOpenSheet('delete')}
-        className="flex-1"
+        className="grow"
       />
       <Button
         label={isArchiveShown ? 'Restore' : 'Archive'}
@@ -41,9 +41,9 @@ export function SelectionActions({ tours, isArchiveShown, onEdit, onDone }: Sele
         onPress={() =>
           isArchiveShown ? restoration.setArchived(editableTours, onDone) : setOpenSheet('archive')
         }
-        className="flex-1"
+        className="grow"
       />
-      <Button label="Edit" disabled={isEditDisabled} onPress={onEdit} className="flex-1" />
+      <Button label="Edit" disabled={isEditDisabled} onPress={onEdit} className="grow" />
 
       <BulkArchiveSheet
         tours={editableTours}
