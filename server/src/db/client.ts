@@ -27,7 +27,17 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 }
 
 export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
-  return drizzle({ client, casing: 'snake_case' });
+  const db: Database = drizzle({ client, casing: 'snake_case' });
+  if (client instanceof pg.Pool) {
+    // Drizzle never releases a pooled connection on which `begin` fails, so the pool would be exhausted.
+    db.transaction = async (run, config) => {
+      const connection = await client.connect();
+      return createDatabase(connection)
+        .transaction(run, config)
+        .finally(() => connection.release());
+    };
+  }
+  return db;
 }
 
 export async function acquireConnection(pool: pg.Pool): Promise<pg.PoolClient> {

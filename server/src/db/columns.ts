@@ -1,5 +1,5 @@
 import { timestamp, uuid } from 'drizzle-orm/pg-core';
 
-export const idColumn = () => uuid().primaryKey().defaultRandom();
+export const defineIdColumn = () => uuid().primaryKey().defaultRandom();
 
-export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
+export const defineInstantColumn = () => timestamp({ withTimezone: true, precision: 3 });

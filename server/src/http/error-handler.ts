@@ -19,8 +19,8 @@ function toApiError(error: unknown): ApiError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
-    const { status, code, message, extensions } = toApiError(error);
-    if (status === 500) logger.error({ error }, 'Request failed');
+    const { status, code, message, extensions, cause } = toApiError(error);
+    if (status >= 500) logger.error({ error: cause ?? error }, 'Request failed');
     if (response.headersSent) return next(error);
 
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');

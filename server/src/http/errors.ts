@@ -1,4 +1,4 @@
-export interface FieldError {
+interface FieldError {
   field: string;
   message: string;
 }
@@ -41,5 +41,13 @@ export class ForbiddenError extends ApiError {
 export class NotFoundError extends ApiError {
   constructor(resourceName: string) {
     super(404, 'not_found', `This ${resourceName} was not found. It may have been deleted.`);
+  }
+}
+
+/** A service that the request needs cannot be reached. `cause` is logged and not sent. */
+export class UnavailableError extends ApiError {
+  constructor(code: string, detail: string, cause: unknown) {
+    super(503, code, detail);
+    this.cause = cause;
   }
 }

@@ -6,7 +6,7 @@ import { NotFoundError, ValidationError } from './errors.ts';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 
-export interface RouteSettings {
+interface RouteSettings {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   /** In OpenAPI form: /tours/{id}. */
   path: string;

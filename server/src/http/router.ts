@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import express, { type RequestHandler, type Router } from 'express';
+import express, { type Request, type RequestHandler, type Response, type Router } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from './errors.ts';
@@ -19,6 +18,14 @@ function createRateLimiter(settings: Route['rateLimit']): RequestHandler {
   });
 }
 
+function runMiddleware(handler: RequestHandler, request: Request, response: Response) {
+  return new Promise<void>((resolve, reject) => {
+    handler(request, response, (error: unknown) =>
+      error instanceof Error ? reject(error) : resolve(),
+    );
+  });
+}
+
 function createHandler(dependencies: Dependencies, route: Route): RequestHandler {
   const middleware: RequestHandler[] = [];
   if (route.rateLimit) middleware.push(createRateLimiter(route.rateLimit));
@@ -31,7 +38,7 @@ function createHandler(dependencies: Dependencies, route: Route): RequestHandler
 
     const reply = await route.execute(dependencies, request, response, async (userId) => {
       response.locals.userId = userId;
-      for (const handler of middleware) await promisify(handler)(request, response);
+      for (const handler of middleware) await runMiddleware(handler, request, response);
     });
 
     if (route.contentType) response.type(route.contentType).send(reply);

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { ApiError } from './errors.ts';
+import { UnavailableError } from './errors.ts';
 import { defineRoute } from './route.ts';
 
 const statusSchema = z.object({ status: z.literal('ok') });
@@ -21,8 +21,12 @@ export const statusRoutes = [
     access: 'public',
     response: statusSchema,
     async handle({ dependencies }) {
-      await dependencies.db.execute(sql`select 1`).catch(() => {
-        throw new ApiError(503, 'database_unavailable', 'The database cannot be reached.');
+      await dependencies.db.execute(sql`select 1`).catch((error: unknown) => {
+        throw new UnavailableError(
+          'database_unavailable',
+          'The database cannot be reached.',
+          error,
+        );
       });
       return { status: 'ok' as const };
     },

@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { CHECK_ERROR_CODES } from './health-checks.ts';
 import { sessions } from './sessions.ts';
 import { studios } from './studios.ts';
@@ -26,7 +26,7 @@ export const alertChannelEnum = pgEnum('alert_channel', ['push', 'email']);
 export const alerts = pgTable(
   'alerts',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     /** Creation order. It is the list's cursor. */
     sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     studioId: uuid()
@@ -41,10 +41,10 @@ export const alerts = pgTable(
     leadDays: integer(),
     daysLeft: integer(),
     // Set for kind 'offline', from the check that started the outage.
-    offlineSince: instantColumn(),
+    offlineSince: defineInstantColumn(),
     httpStatus: integer(),
     error: text({ enum: CHECK_ERROR_CODES }),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.tourId, table.termEndDate, table.leadDays),
@@ -53,12 +53,12 @@ export const alerts = pgTable(
   ],
 );
 
-const alertIdColumn = () =>
+const defineAlertIdColumn = () =>
   uuid()
     .notNull()
     .references(() => alerts.id, { onDelete: 'cascade' });
 
-const userIdColumn = () =>
+const defineUserIdColumn = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
@@ -66,7 +66,7 @@ const userIdColumn = () =>
 /** A row is deleted when the user reads the alert. */
 export const unreadAlerts = pgTable(
   'unread_alerts',
-  { userId: userIdColumn(), alertId: alertIdColumn() },
+  { userId: defineUserIdColumn(), alertId: defineAlertIdColumn() },
   (table) => [primaryKey({ columns: [table.userId, table.alertId] }), index().on(table.alertId)],
 );
 
@@ -76,17 +76,17 @@ export const isEmailChannel = sql`channel = 'email'`;
 export const alertRecipients = pgTable(
   'alert_recipients',
   {
-    id: idColumn(),
-    userId: userIdColumn(),
+    id: defineIdColumn(),
+    userId: defineUserIdColumn(),
     channel: alertChannelEnum().notNull(),
     // Set for channel 'push'. Signing out deletes the session, and this row with it.
     pushToken: text().unique('alert_recipients_push_token_unique'),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'cascade' }),
     isEnabled: boolean().notNull().default(true),
     /** Set while a worker delivers to this recipient. */
-    leaseExpiresAt: instantColumn(),
+    leaseExpiresAt: defineInstantColumn(),
     /** Offline alerts wait until this time after a summary. */
-    offlineHoldUntil: instantColumn(),
+    offlineHoldUntil: defineInstantColumn(),
   },
   (table) => [
     uniqueIndex('alert_recipients_email_unique').on(table.userId).where(isEmailChannel),
@@ -95,7 +95,7 @@ export const alertRecipients = pgTable(
   ],
 );
 
-const recipientIdColumn = () =>
+const defineRecipientIdColumn = () =>
   uuid()
     .notNull()
     .references(() => alertRecipients.id, { onDelete: 'cascade' });
@@ -103,7 +103,7 @@ const recipientIdColumn = () =>
 /** A row is deleted after its alert was sent, or when the alert is no longer true. */
 export const pendingDeliveries = pgTable(
   'pending_deliveries',
-  { recipientId: recipientIdColumn(), alertId: alertIdColumn() },
+  { recipientId: defineRecipientIdColumn(), alertId: defineAlertIdColumn() },
   (table) => [
     primaryKey({ columns: [table.recipientId, table.alertId] }),
     index().on(table.alertId),
@@ -114,10 +114,10 @@ export const pendingDeliveries = pgTable(
 export const storedPushAlerts = pgTable(
   'stored_push_alerts',
   {
-    recipientId: recipientIdColumn(),
-    alertId: alertIdColumn(),
+    recipientId: defineRecipientIdColumn(),
+    alertId: defineAlertIdColumn(),
     pushId: uuid().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.recipientId, table.alertId] }),

@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../columns.ts';
+import { defineInstantColumn } from '../columns.ts';
 import { studios } from './studios.ts';
 
 /** The store transactions that a studio has presented, and the plans that the operator has set. */
@@ -10,7 +10,7 @@ export const purchases = pgTable(
     studioId: uuid()
       .notNull()
       .references(() => studios.id, { onDelete: 'cascade' }),
-    purchasedAt: instantColumn().notNull(),
+    purchasedAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.studioId)],
 );

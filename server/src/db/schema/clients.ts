@@ -1,11 +1,11 @@
 import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { studios } from './studios.ts';
 
 export const clients = pgTable(
   'clients',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     studioId: uuid()
       .notNull()
       .references(() => studios.id, { onDelete: 'cascade' }),
@@ -16,7 +16,7 @@ export const clients = pgTable(
     email: text(),
     phone: text(),
     notes: text(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [uniqueIndex().on(table.studioId, table.nameKey)],
 );

@@ -1,6 +1,6 @@
 import { bigint, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { FETCH_ERROR_CODES } from '../../outbound/fetch-error.ts';
-import { instantColumn } from '../columns.ts';
+import { defineInstantColumn } from '../columns.ts';
 import { tours } from './tours.ts';
 
 export const CHECK_ERROR_CODES = [
@@ -19,7 +19,7 @@ export const healthChecks = pgTable(
     tourId: uuid()
       .notNull()
       .references(() => tours.id, { onDelete: 'cascade' }),
-    checkedAt: instantColumn().notNull(),
+    checkedAt: defineInstantColumn().notNull(),
     result: checkResultEnum().notNull(),
     httpStatus: integer(),
     error: text({ enum: CHECK_ERROR_CODES }),

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { studios } from './studios.ts';
 
 export const inviteStatusEnum = pgEnum('invite_status', ['pending', 'accepted', 'revoked']);
@@ -8,7 +8,7 @@ export const inviteStatusEnum = pgEnum('invite_status', ['pending', 'accepted', 
 export const invites = pgTable(
   'invites',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     studioId: uuid()
       .notNull()
       .references(() => studios.id, { onDelete: 'cascade' }),
@@ -16,7 +16,7 @@ export const invites = pgTable(
     email: text().notNull(),
     status: inviteStatusEnum().notNull().default('pending'),
     isEmailSent: boolean().notNull().default(false),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     index().on(table.studioId),

@@ -8,12 +8,12 @@ import {
   uuid,
   type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../columns.ts';
+import { defineInstantColumn } from '../columns.ts';
 import { thumbnails } from './thumbnails.ts';
 
 export const healthEnum = pgEnum('health', ['unknown', 'online', 'offline']);
 
-export const DUE_NOW = sql`'epoch'`;
+const DUE_NOW = sql`'epoch'`;
 
 /** What soft-404 detection remembers of a page. */
 export interface PageSignature {
@@ -25,21 +25,21 @@ export interface PageSignature {
 /** The columns of `tours` that health checks and link previews maintain. */
 export const monitoringColumns = {
   health: healthEnum().notNull().default('unknown'),
-  lastCheckedAt: instantColumn(),
+  lastCheckedAt: defineInstantColumn(),
   consecutiveFailures: integer().notNull().default(0),
   /** Identifies the current outage. Null unless health is offline. */
-  offlineSince: instantColumn(),
-  inconclusiveSince: instantColumn(),
+  offlineSince: defineInstantColumn(),
+  inconclusiveSince: defineInstantColumn(),
   isSoft404: boolean().notNull().default(false),
   /** The page as it looks while the tour is live. */
   acceptedPage: jsonb().$type<PageSignature>(),
   /** The page of the latest successful check, when it looked like a soft 404. */
   suspectPage: jsonb().$type<PageSignature>(),
   /** While a worker holds the tour, this is the end of its lease. */
-  nextCheckAt: instantColumn().notNull().default(DUE_NOW),
+  nextCheckAt: defineInstantColumn().notNull().default(DUE_NOW),
   thumbnailId: uuid().references(() => thumbnails.id, { onDelete: 'set null' }),
   /** Also a lease. Null once the page has been read or the attempts are used up. */
-  nextPreviewAt: instantColumn().default(DUE_NOW),
+  nextPreviewAt: defineInstantColumn().default(DUE_NOW),
   previewAttemptCount: integer().notNull().default(0),
 };
 

@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { studios } from './studios.ts';
 import { users } from './users.ts';
 
@@ -12,13 +12,13 @@ export const pairingCodes = pgTable('pairing_codes', {
     .notNull()
     .references(() => studios.id, { onDelete: 'cascade' }),
   codeHash: text().notNull().unique('pairing_codes_code_hash_unique'),
-  expiresAt: instantColumn().notNull(),
+  expiresAt: defineInstantColumn().notNull(),
 });
 
 export const pairedBrowsers = pgTable(
   'paired_browsers',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
@@ -27,8 +27,8 @@ export const pairedBrowsers = pgTable(
       .references(() => studios.id, { onDelete: 'cascade' }),
     name: text().notNull(),
     tokenHash: text().notNull().unique('paired_browsers_token_hash_unique'),
-    createdAt: instantColumn().notNull(),
-    lastUsedAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
+    lastUsedAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.studioId), index().on(table.userId)],
 );

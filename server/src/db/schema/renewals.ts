@@ -1,12 +1,12 @@
 import { bigint, date, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { invoiceStatusEnum, invoiceTermEnum, tours } from './tours.ts';
 import { users } from './users.ts';
 
 export const renewals = pgTable(
   'renewals',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     tourId: uuid()
       .notNull()
@@ -21,7 +21,7 @@ export const renewals = pgTable(
     previousInvoiceTerm: invoiceTermEnum().notNull(),
     previousTermEndSetOn: date(),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.tourId, table.sequenceNumber), index().on(table.createdBy)],
 );

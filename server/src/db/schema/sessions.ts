@@ -1,16 +1,16 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 /** One sign-in on one device. */
 export const sessions = pgTable(
   'sessions',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    refreshedAt: instantColumn().notNull(),
+    refreshedAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -22,7 +22,7 @@ export const refreshTokens = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
-    rotatedAt: instantColumn(),
+    rotatedAt: defineInstantColumn(),
   },
   (table) => [index().on(table.sessionId)],
 );

@@ -1,5 +1,5 @@
 import { customType, index, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { studios } from './studios.ts';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
@@ -8,13 +8,13 @@ const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 export const thumbnails = pgTable(
   'thumbnails',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     studioId: uuid()
       .notNull()
       .references(() => studios.id, { onDelete: 'cascade' }),
     largeImage: bytea().notNull(),
     smallImage: bytea().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.studioId)],
 );

@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { clients } from './clients.ts';
 import { createMonitoringIndexes, monitoringColumns } from './monitoring.ts';
 import { studios } from './studios.ts';
@@ -29,7 +29,7 @@ export const invoiceStatusEnum = pgEnum('invoice_status', [
 export const tours = pgTable(
   'tours',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     /** Creation order, also among the rows of one import. It is the list's cursor. */
     sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     studioId: uuid()
@@ -62,8 +62,8 @@ export const tours = pgTable(
     source: sourceEnum().notNull().default('app'),
     isArchived: boolean().notNull().default(false),
     ...monitoringColumns,
-    createdAt: instantColumn().notNull(),
-    updatedAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
+    updatedAt: defineInstantColumn().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.studioId, table.urlKeyHash),

@@ -1,5 +1,5 @@
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns.ts';
+import { defineIdColumn, defineInstantColumn } from '../columns.ts';
 import { studios } from './studios.ts';
 
 export const roleEnum = pgEnum('role', ['owner', 'member']);
@@ -7,7 +7,7 @@ export const roleEnum = pgEnum('role', ['owner', 'member']);
 export const users = pgTable(
   'users',
   {
-    id: idColumn(),
+    id: defineIdColumn(),
     googleSubject: text().notNull().unique('users_google_subject_unique'),
     /** Lower case. */
     email: text().notNull(),
@@ -15,7 +15,7 @@ export const users = pgTable(
     /** studioId and role are null until the user creates or joins a studio. */
     studioId: uuid().references(() => studios.id, { onDelete: 'cascade' }),
     role: roleEnum(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [index().on(table.studioId), index().on(table.email)],
 );

@@ -1,6 +1,6 @@
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
-import { ApiError } from '../../http/errors.ts';
+import { ApiError, UnavailableError } from '../../http/errors.ts';
 import type { Clock } from '../../lib/clock.ts';
 
 export const GOOGLE_ISSUER = 'https://accounts.google.com';
@@ -59,7 +59,11 @@ export function createIdTokenVerifier(
       if (INVALID_TOKEN_ERRORS.some((errorClass) => error instanceof errorClass)) {
         throw new ApiError(401, 'invalid_id_token', 'Google did not confirm this sign-in.');
       }
-      throw new ApiError(503, 'google_unavailable', 'Google could not be reached. Try again.');
+      throw new UnavailableError(
+        'google_unavailable',
+        'Google could not be reached. Try again.',
+        error,
+      );
     }
   };
 }
