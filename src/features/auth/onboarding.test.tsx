@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { BackHandler } from 'react-native';
 
 import { buildMe } from '../../../test/api/account-factory';
 import { createFakeServer, createProblem } from '../../../test/api/fake-server';
@@ -138,6 +139,18 @@ describe('Joining a studio', () => {
     await press('Create my own studio instead');
 
     expect(await screen.findByText('Name your studio')).toBeOnTheScreen();
+  });
+
+  it("returns from set-up to the invite on Android's back button", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({ server: createNewUserServer({ receivedInvites: [INVITE] }) });
+    await press('Create my own studio instead');
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    const isHandled = await act(async () => handleBackPress());
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByRole('button', { name: 'Join Atlas' })).toBeOnTheScreen();
   });
 
   it('explains an invite that cannot be accepted', async () => {

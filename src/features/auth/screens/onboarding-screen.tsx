@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
 
 import { Notice } from '@/components';
 import { useReceivedInvites } from '@/features/members/queries';
@@ -12,6 +13,17 @@ import { StudioSetupScreen } from './studio-setup-screen';
 export function OnboardingScreen() {
   const { data: invites, error, refetch } = useReceivedInvites();
   const [isCreatingStudio, setIsCreatingStudio] = useState(false);
+  const openInvites = invites?.filter((invite) => invite.refusalReason === null) ?? [];
+  const canReturnToInvites = isCreatingStudio && openInvites.length > 0;
+
+  useEffect(() => {
+    if (!canReturnToInvites) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsCreatingStudio(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [canReturnToInvites]);
 
   // Set-up waits for the invites, because someone who has created a studio cannot join another.
   if (!invites) {
@@ -22,7 +34,6 @@ export function OnboardingScreen() {
     );
   }
 
-  const openInvites = invites.filter((invite) => invite.refusalReason === null);
   if (openInvites.length > 0 && !isCreatingStudio) {
     return (
       <JoinStudioScreen invites={openInvites} onCreateStudio={() => setIsCreatingStudio(true)} />
