@@ -150,13 +150,23 @@ describe('the calendar feed', () => {
     expect(setStringAsync).toHaveBeenCalledWith(FEED.url);
   });
 
-  (Platform.OS === 'ios' ? it : it.skip)('opens as a subscription on iOS', async () => {
-    await renderScreen('CalendarFeed', { calendarFeed: FEED });
+  if (Platform.OS === 'ios') {
+    it('opens as a subscription on iOS', async () => {
+      await renderScreen('CalendarFeed', { calendarFeed: FEED });
 
-    await press('Add to calendar');
+      await press('Add to calendar');
 
-    expect(openURL).toHaveBeenCalledWith('webcal://panokeep.example/calendar/first.ics');
-  });
+      expect(openURL).toHaveBeenCalledWith('webcal://panokeep.example/calendar/first.ics');
+    });
+  } else {
+    it('offers no subscription on Android', async () => {
+      await renderScreen('CalendarFeed', { calendarFeed: FEED });
+
+      await screen.findByRole('button', { name: 'Copy link' });
+
+      expect(screen.queryByRole('button', { name: 'Add to calendar' })).not.toBeOnTheScreen();
+    });
+  }
 
   it('gets a new link after a confirmation', async () => {
     await renderScreen('CalendarFeed', { calendarFeed: FEED });
