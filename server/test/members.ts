@@ -1,6 +1,6 @@
 import { createOfflineAlerts } from '../src/modules/alerts/offline-alerts.ts';
 import { context } from './context.ts';
-import { createAgent, createOwner, setTourColumns } from './factories.ts';
+import { createOwner, setTourColumns } from './factories.ts';
 
 export const INVITED_EMAIL = 'jo@example.com';
 
@@ -18,16 +18,6 @@ export async function createInvite(owner, email?) {
 
 export async function listEmails(user, path) {
   return (await user.get(path).expect(200)).body.items.map(({ email }) => email);
-}
-
-/** Returns an agent that sends the token of a browser paired by `user`. */
-export async function pairExtension(user) {
-  const { code } = (await user.post('/pairing-codes')).body;
-  const response = await createAgent()
-    .post('/extension/pair')
-    .send({ code, browserName: 'Chrome on Mac' })
-    .expect(201);
-  return createAgent(response.body.token);
 }
 
 /** Marks the tour offline, which leaves an alert pending for everyone in the studio. */

@@ -11,13 +11,8 @@ import {
   setStudioColumns,
   setTourColumns,
 } from '../../../test/factories.ts';
-import {
-  createInvite,
-  createTeamOwner,
-  listEmails,
-  pairExtension,
-  startOutage,
-} from '../../../test/members.ts';
+import { createInvite, createTeamOwner, listEmails, startOutage } from '../../../test/members.ts';
+import { pairExtension } from '../../../test/pairing.ts';
 import { healthChecks } from '../../db/schema/health-checks.ts';
 import { invites } from '../../db/schema/members.ts';
 import { deliverAlerts } from '../alerts/deliver-alerts.ts';

@@ -10,6 +10,7 @@ import {
   fetchTour,
   insertTours,
 } from '../../../test/factories.ts';
+import { pairExtension } from '../../../test/pairing.ts';
 import { createUpload, listTours } from '../../../test/spreadsheets.ts';
 
 const URL = 'https://tours.example/loft';
@@ -21,14 +22,6 @@ const ROUTES = [
   [path, body],
   [`${path}/preview`, body],
 ]);
-
-async function pairExtension(user) {
-  const { code } = (await user.post('/pairing-codes')).body;
-  const response = await createAgent()
-    .post('/extension/pair')
-    .send({ code, browserName: 'Chrome' });
-  return createAgent(response.body.token);
-}
 
 const getCounts = ({ body }) => (body.report ?? body).counts;
 

@@ -8,13 +8,8 @@ import {
   createUser,
   setStudioColumns,
 } from '../../../test/factories.ts';
-import {
-  createInvite,
-  createTeamOwner,
-  listEmails,
-  pairExtension,
-  startOutage,
-} from '../../../test/members.ts';
+import { createInvite, createTeamOwner, listEmails, startOutage } from '../../../test/members.ts';
+import { pairExtension } from '../../../test/pairing.ts';
 
 async function createTeam() {
   const owner = await createTeamOwner({ email: 'zoe@example.com' });

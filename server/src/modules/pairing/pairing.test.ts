@@ -3,24 +3,12 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { context } from '../../../test/context.ts';
 import { createAgent, createMember, createOwner, createUser } from '../../../test/factories.ts';
+import { createPairingCode, pairExtension, redeemCode } from '../../../test/pairing.ts';
 import { pairedBrowsers, pairingCodes } from '../../db/schema/pairing.ts';
 import { users } from '../../db/schema/users.ts';
 import { MINUTE_MS } from '../../lib/clock.ts';
 
 const TOUR_URL = 'https://my.matterport.com/show/?m=k3Vd8Qp2Lxa';
-
-async function createCode(user) {
-  return (await user.post('/pairing-codes').expect(201)).body.code;
-}
-
-function redeemCode(code, browserName = 'Chrome on Mac') {
-  return createAgent().post('/extension/pair').send({ code, browserName });
-}
-
-async function pairExtension(user, browserName?) {
-  const { token } = (await redeemCode(await createCode(user), browserName).expect(201)).body;
-  return Object.assign(createAgent(token), { token });
-}
 
 async function listBrowsers(user) {
   return (await user.get('/paired-browsers').expect(200)).body.items;
@@ -41,13 +29,13 @@ describe('pairing codes', () => {
   });
 
   it('accepts the code in lower case and without its hyphen', async () => {
-    const code = await createCode(await createOwner());
+    const code = await createPairingCode(await createOwner());
 
     expect((await redeemCode(code.toLowerCase().replace('-', ' '))).status).toBe(201);
   });
 
   it('answers a wrong code with a field error', async () => {
-    await createCode(await createOwner());
+    await createPairingCode(await createOwner());
 
     const response = await redeemCode('0000-0000');
 
@@ -58,7 +46,7 @@ describe('pairing codes', () => {
   });
 
   it('lets one of two simultaneous attempts use a code', async () => {
-    const code = await createCode(await createOwner());
+    const code = await createPairingCode(await createOwner());
 
     const responses = await Promise.all([redeemCode(code), redeemCode(code)]);
 
@@ -69,7 +57,7 @@ describe('pairing codes', () => {
     [10 * MINUTE_MS - 1, 201],
     [10 * MINUTE_MS, 400],
   ])('answers a code that is %i ms old with %i', async (ageMs, expectedStatus) => {
-    const code = await createCode(await createOwner());
+    const code = await createPairingCode(await createOwner());
     context.clock.advance(ageMs);
 
     expect((await redeemCode(code)).status).toBe(expectedStatus);
@@ -77,14 +65,14 @@ describe('pairing codes', () => {
 
   it('ends the previous code when the user gets a new one', async () => {
     const owner = await createOwner();
-    const previousCode = await createCode(owner);
-    await createCode(owner);
+    const previousCode = await createPairingCode(owner);
+    await createPairingCode(owner);
 
     expect((await redeemCode(previousCode)).status).toBe(400);
   });
 
   it('refuses even the right code after ten attempts from one address', async () => {
-    const code = await createCode(await createOwner());
+    const code = await createPairingCode(await createOwner());
     for (let attempt = 0; attempt < 10; attempt += 1) await redeemCode('0000-0000').expect(400);
 
     expect((await redeemCode(code)).status).toBe(429);
@@ -93,7 +81,7 @@ describe('pairing codes', () => {
   it('stores neither a code nor a token in clear', async () => {
     const owner = await createOwner();
     const { token } = await pairExtension(owner);
-    const code = await createCode(owner);
+    const code = await createPairingCode(owner);
 
     const storedText = JSON.stringify([
       await context.db.select().from(pairingCodes),
