@@ -9,7 +9,13 @@ export { FadeIn } from './fade-in';
 export type { FieldProps } from './fields/field-cell';
 export { FieldGroup, FieldRow } from './fields/field-group';
 export { FieldMessage } from './fields/field-message';
-export { FormDateField, FormSelectField, FormSwitchRow, FormTextField } from './fields/form-fields';
+export {
+  FormDateField,
+  FormSelectField,
+  FormSwitchRow,
+  FormTextField,
+  type FormFieldProps,
+} from './fields/form-fields';
 export { PressableField } from './fields/pressable-field';
 export { SelectField } from './fields/select-field';
 export { TextField, type TextFieldProps } from './fields/text-field';

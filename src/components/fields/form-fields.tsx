@@ -5,7 +5,7 @@ import { DateField, type DateFieldProps } from './date-field';
 import { SelectField, type SelectFieldProps } from './select-field';
 import { TextField, type TextFieldProps } from './text-field';
 
-type FormFieldProps<Values extends FieldValues, Output, Props> = {
+export type FormFieldProps<Values extends FieldValues, Output, Props> = {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 } & Omit<Props, 'value' | 'onChange' | 'onValueChange' | 'error' | 'ref'>;

@@ -1,8 +1,7 @@
-import { openURL } from 'expo-linking';
 import { Platform, View } from 'react-native';
 
 import { showError } from '@/api/show-error';
-import { Button, Card, copyText, IconButton, showErrorToast, Text } from '@/components';
+import { Button, Card, copyText, IconButton, openLink, Text } from '@/components';
 import { useServices } from '@/services/services';
 
 export function CalendarLinkCard({ url }: { url: string }) {
@@ -10,9 +9,10 @@ export function CalendarLinkCard({ url }: { url: string }) {
   // Android's calendar apps do not subscribe to webcal links.
   const canSubscribe = Platform.OS !== 'android';
 
-  const subscribe = () =>
-    openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
-      showErrorToast('No calendar app opened the link. Copy it instead.'),
+  const openSubscription = () =>
+    openLink(
+      url.replace(/^https?:/, 'webcal:'),
+      'No calendar app opened the link. Copy it instead.',
     );
 
   return (
@@ -33,7 +33,7 @@ export function CalendarLinkCard({ url }: { url: string }) {
         />
       </View>
       {canSubscribe && (
-        <Button label="Add to calendar" icon="calendar-outline" onPress={subscribe} />
+        <Button label="Add to calendar" icon="calendar-outline" onPress={openSubscription} />
       )}
       <Button
         label="Copy link"

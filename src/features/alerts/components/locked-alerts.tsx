@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { LockedState, ScreenHeader, ScrollScreen } from '@/components';
+import {
+  ALERTS_REASON,
+  CALENDAR_FEED_REASON,
+  EMAIL_ALERTS_REASON,
+  REMINDERS_REASON,
+} from '@/features/plans/plan-reasons';
 
 const FEATURES = {
   alerts: {
     icon: 'notifications-outline',
     title: 'Know before your client does',
-    message: 'Alerts come with Pro and Studio.',
+    message: ALERTS_REASON,
     benefits: [
       'A reminder before each term ends',
       'The name of the client to invoice',
@@ -16,24 +22,24 @@ const FEATURES = {
   leadTimes: {
     icon: 'alarm-outline',
     title: 'Get reminded in time to invoice',
-    message: 'Renewal reminders come with Pro and Studio.',
+    message: REMINDERS_REASON,
     benefits: ['Up to five reminders for each term', 'From a year ahead to the last day'],
   },
   email: {
     icon: 'mail-outline',
     title: 'Get alerts in your inbox',
-    message: 'E-mail alerts come with Pro and Studio.',
+    message: EMAIL_ALERTS_REASON,
     benefits: ['Renewals and offline tours', 'Arrives even when the app is closed'],
   },
   calendar: {
     icon: 'calendar-outline',
     title: 'See renewals in your calendar',
-    message: 'The calendar feed comes with Pro and Studio.',
+    message: CALENDAR_FEED_REASON,
     benefits: ['Every term end date, kept up to date', 'Your lead times as alarms'],
   },
 } as const;
 
-type LockedAlertsProps = { feature: keyof typeof FEATURES };
+export type LockedAlertsProps = { feature: keyof typeof FEATURES };
 
 export function LockedAlerts({ feature }: LockedAlertsProps) {
   const navigation = useNavigation();

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useStudio } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/errors';
 import {
@@ -9,8 +8,6 @@ import {
   FactList,
   Notice,
   OfflineBanner,
-  ScreenHeader,
-  ScrollScreen,
   SectionHeader,
   Skeleton,
   SkeletonList,
@@ -19,7 +16,7 @@ import {
 
 import { CalendarLinkActions } from '../components/calendar-link-actions';
 import { CalendarLinkCard } from '../components/calendar-link-card';
-import { LockedAlerts } from '../components/locked-alerts';
+import { PaidAlertsScreen } from '../components/paid-alerts-screen';
 import { useCalendarFeed, useCreateCalendarFeed } from '../settings-queries';
 
 const SUBSCRIPTION_STEPS: Fact[] = [
@@ -36,11 +33,10 @@ const SUBSCRIPTION_STEPS: Fact[] = [
 ];
 
 export function CalendarFeedScreen() {
-  const { data: studio } = useStudio();
   return (
-    <ScrollScreen header={<ScreenHeader title="Calendar feed" />} contentClassName="gap-5 pt-2">
-      {studio.hasPaidFeatures ? <CalendarFeedContent /> : <LockedAlerts feature="calendar" />}
-    </ScrollScreen>
+    <PaidAlertsScreen title="Calendar feed" feature="calendar">
+      <CalendarFeedContent />
+    </PaidAlertsScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { useMe, useStudio } from '@/api/account';
+import { useMe } from '@/api/account';
 import { useIsOffline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/errors';
 import {
@@ -10,8 +10,6 @@ import {
   ErrorState,
   FactList,
   OfflineBanner,
-  ScreenHeader,
-  ScrollScreen,
   SectionHeader,
   Skeleton,
   SkeletonList,
@@ -19,7 +17,7 @@ import {
   type Fact,
 } from '@/components';
 
-import { LockedAlerts } from '../components/locked-alerts';
+import { PaidAlertsScreen } from '../components/paid-alerts-screen';
 import { useEmailAlerts, useSetEmailAlerts } from '../settings-queries';
 
 const EMAIL_FACTS: Fact[] = [
@@ -43,11 +41,10 @@ const EMAIL_FACTS: Fact[] = [
 ];
 
 export function EmailAlertsScreen() {
-  const { data: studio } = useStudio();
   return (
-    <ScrollScreen header={<ScreenHeader title="E-mail alerts" />} contentClassName="gap-5 pt-2">
-      {studio.hasPaidFeatures ? <EmailAlertsContent /> : <LockedAlerts feature="email" />}
-    </ScrollScreen>
+    <PaidAlertsScreen title="E-mail alerts" feature="email">
+      <EmailAlertsContent />
+    </PaidAlertsScreen>
   );
 }
 

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 
 import { useIsOffline } from '@/api/connectivity';
 import { useApi } from '@/api/use-api';
-import { Button, Card, Icon, type IconName, showToast, Text, Touchable } from '@/components';
+import { Button, Card, copyText, Icon, type IconName, Text, Touchable } from '@/components';
 
 import { formatCountdown, useSecondsLeft } from '../countdown';
 import type { PairedBrowser, PairingCode } from '../queries';
@@ -111,16 +110,11 @@ interface CopyRowProps {
 }
 
 function CopyRow({ label, value, preset }: CopyRowProps) {
-  async function copyValue() {
-    await setStringAsync(value);
-    showToast(`${label} copied`);
-  }
-
   return (
     <Touchable
       aria-label={`Copy ${label.toLowerCase()} ${value}`}
       className="min-h-11 flex-row items-center gap-3"
-      onPress={copyValue}
+      onPress={() => copyText(value, `${label} copied`)}
     >
       <View className="flex-1 gap-0.5">
         <Text preset="secondary" color="on-primary-muted">

@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useStudio } from '@/api/account';
-import { Card, IconButton, Text, Thumbnail, Touchable } from '@/components';
-import { copyText } from '@/components/copy-text';
-import { openLink } from '@/components/open-link';
+import { Card, copyText, IconButton, openLink, Text, Thumbnail, Touchable } from '@/components';
 import type { Tour } from '@/features/tours/types';
 import { radii } from '@/theme/tokens';
 

@@ -1,8 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
-import { Button, FieldGroup, playHaptic, Sheet, TextField } from '@/components';
-import type { TextFieldProps } from '@/components/fields/text-field';
+import {
+  Button,
+  FieldGroup,
+  playHaptic,
+  Sheet,
+  TextField,
+  type TextFieldProps,
+} from '@/components';
 
 import { type Gallery, useUpdateGallery } from '../queries';
 
@@ -25,12 +31,12 @@ export function GalleryTextSheet(props: GalleryTextSheetProps) {
   const text = draft ?? gallery[name];
 
   function saveText() {
-    const onSuccess = () => {
+    const handleSuccess = () => {
       playHaptic();
       setDraft(null);
       sheetProps.onClose();
     };
-    updateGallery.mutate({ [name]: text }, { onSuccess });
+    updateGallery.mutate({ [name]: text }, { onSuccess: handleSuccess });
   }
 
   return (

@@ -8,7 +8,7 @@ import { CLIENT_RECORDS_REASON } from '@/features/plans/plan-reasons';
 
 import { ClientPicker } from './client-picker';
 
-interface ClientFieldProps extends Omit<FieldProps, 'label'> {
+export interface ClientFieldProps extends Omit<FieldProps, 'label'> {
   /** A client id, null for no client, or undefined when nothing has been chosen. */
   value: string | null | undefined;
   onChange: (clientId: string | null) => void;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import {
@@ -15,7 +15,7 @@ import type { Tour } from '@/features/tours/types';
 import { HOST_OPTIONS } from '../options';
 import { readClipboardText, useHasClipboardLink } from '../use-clipboard-link';
 import type { TourForm } from '../use-tour-form';
-import { ClientField } from './client-field';
+import { FormClientField } from './form-fields';
 import { LinkCard } from './link-card';
 
 interface LinkSectionProps extends Pick<TourForm, 'form' | 'lookup'> {
@@ -88,18 +88,7 @@ export function LinkSection({ form, lookup, editedTour, disabled }: LinkSectionP
           disabled={disabled}
         />
         <FieldRow>
-          <Controller
-            control={control}
-            name="clientId"
-            render={({ field, fieldState }) => (
-              <ClientField
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-                disabled={disabled}
-              />
-            )}
-          />
+          <FormClientField control={control} name="clientId" disabled={disabled} />
           <SelectField
             label="Host"
             placeholder="Automatic"

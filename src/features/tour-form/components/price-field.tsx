@@ -1,6 +1,6 @@
 import { TextField, type TextFieldProps } from '@/components';
 
-interface PriceFieldProps extends Pick<
+export interface PriceFieldProps extends Pick<
   TextFieldProps,
   'placeholder' | 'error' | 'disabled' | 'ref'
 > {

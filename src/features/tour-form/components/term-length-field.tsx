@@ -1,7 +1,7 @@
 import { TextField, type TextFieldProps } from '@/components';
 import { pluralize } from '@/lib/pluralize';
 
-interface TermLengthFieldProps extends Pick<
+export interface TermLengthFieldProps extends Pick<
   TextFieldProps,
   'placeholder' | 'error' | 'disabled' | 'ref'
 > {

@@ -7,8 +7,7 @@ import { useToday } from '@/lib/use-today';
 
 import type { TourForm } from '../use-tour-form';
 import { CurrencyField } from './currency-field';
-import { PriceField } from './price-field';
-import { TermLengthField } from './term-length-field';
+import { FormPriceField, FormTermLengthField } from './form-fields';
 
 const QUICK_TERMS = [
   { value: 3, label: 'In 3 months' },
@@ -46,34 +45,10 @@ export function TermSection({ form, disabled }: TermSectionProps) {
             label="Term ends"
             disabled={disabled}
           />
-          <Controller
-            control={control}
-            name="termMonths"
-            render={({ field, fieldState }) => (
-              <TermLengthField
-                ref={field.ref}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-                disabled={disabled}
-              />
-            )}
-          />
+          <FormTermLengthField control={control} name="termMonths" disabled={disabled} />
         </FieldRow>
         <FieldRow>
-          <Controller
-            control={control}
-            name="renewalPrice"
-            render={({ field, fieldState }) => (
-              <PriceField
-                ref={field.ref}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-                disabled={disabled}
-              />
-            )}
-          />
+          <FormPriceField control={control} name="renewalPrice" disabled={disabled} />
           <Controller
             control={control}
             name="currency"

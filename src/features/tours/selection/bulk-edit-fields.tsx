@@ -2,10 +2,12 @@ import { type Control, Controller } from 'react-hook-form';
 
 import { useStudio } from '@/api/account';
 import { FieldGroup, FieldRow, FormDateField, FormSelectField } from '@/components';
-import { ClientField } from '@/features/tour-form/components/client-field';
 import { CurrencyField } from '@/features/tour-form/components/currency-field';
-import { PriceField } from '@/features/tour-form/components/price-field';
-import { TermLengthField } from '@/features/tour-form/components/term-length-field';
+import {
+  FormClientField,
+  FormPriceField,
+  FormTermLengthField,
+} from '@/features/tour-form/components/form-fields';
 import { INVOICE_STATUS_OPTIONS } from '@/features/tour-form/options';
 
 import { type BulkEditValues, NO_CHANGE } from './bulk-edit-values';
@@ -30,18 +32,7 @@ export function BulkEditFields({ control, sharedCurrency }: BulkEditFieldsProps)
   return (
     <FieldGroup>
       {hasPaidFeatures && (
-        <Controller
-          control={control}
-          name="clientId"
-          render={({ field, fieldState }) => (
-            <ClientField
-              value={field.value}
-              onChange={field.onChange}
-              placeholder={PLACEHOLDER}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormClientField control={control} name="clientId" placeholder={PLACEHOLDER} />
       )}
       <FieldRow>
         <FormDateField
@@ -50,32 +41,10 @@ export function BulkEditFields({ control, sharedCurrency }: BulkEditFieldsProps)
           label="Term ends"
           placeholder={PLACEHOLDER}
         />
-        <Controller
-          control={control}
-          name="termMonths"
-          render={({ field, fieldState }) => (
-            <TermLengthField
-              value={field.value}
-              onChange={field.onChange}
-              placeholder={PLACEHOLDER}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormTermLengthField control={control} name="termMonths" placeholder={PLACEHOLDER} />
       </FieldRow>
       <FieldRow>
-        <Controller
-          control={control}
-          name="renewalPrice"
-          render={({ field, fieldState }) => (
-            <PriceField
-              value={field.value}
-              onChange={field.onChange}
-              placeholder={PLACEHOLDER}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormPriceField control={control} name="renewalPrice" placeholder={PLACEHOLDER} />
         <Controller
           control={control}
           name="currency"
