@@ -1,6 +1,6 @@
 import type { CsvFile, Files, PickedFile } from '@/services/files';
 
-export type FakeFiles = Files & {
+type FakeFiles = Files & {
   sharedFiles: CsvFile[];
   /** Sets the file that the picker returns. Without one, the picker is dismissed. */
   setPickedFile(name: string, content: string | Buffer): void;

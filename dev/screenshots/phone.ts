@@ -10,7 +10,7 @@ const SCREENS = {
   430: { height: 932, insets: { top: 59, bottom: 34 } },
 };
 
-export type PhoneWidth = keyof typeof SCREENS;
+type PhoneWidth = keyof typeof SCREENS;
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 type PhoneOptions = { previewUrl: string; serverUrl: string; width: PhoneWidth };

@@ -9,7 +9,7 @@ type ImportOperation = paths['/imports/links']['post'];
 export type ImportResult = ImportOperation['responses'][200]['content']['application/json'];
 export type ImportLink = { url: string; title?: string };
 
-export interface Connection {
+interface Connection {
   serverUrl: string;
   token: string | null;
 }

@@ -9,7 +9,7 @@ export interface Selection {
 
 export const DEFAULT_SELECTION: Selection = { isSelectedByDefault: true, overridesByKey: {} };
 
-export type RowStatus = 'selected' | 'unselected' | 'existing' | 'over_limit';
+type RowStatus = 'selected' | 'unselected' | 'existing' | 'over_limit';
 
 export interface ReviewRow {
   urlKey: string;

@@ -4,7 +4,7 @@ import type { CollectedLink } from './collection';
 import type { HostFilter } from './links';
 import { DEFAULT_SELECTION, type Selection } from './review';
 
-export type ImportState =
+type ImportState =
   | { status: 'running'; tourCount: number }
   | { status: 'done'; counts: ImportResult['counts']; isSeen: boolean }
   | { status: 'failed'; message: string };

@@ -27,7 +27,7 @@ export const PORTFOLIO_TOURS = createTours(50, 401, (id, number) =>
   number % 4 === 0 ? getCloudPanoUrl(id) : getKuulaUrl(id),
 );
 
-export const UNRELATED_URL = 'https://bank.example/statement?account=12345';
+const UNRELATED_URL = 'https://bank.example/statement?account=12345';
 export const MARKUP_TITLE = '<img src=x onerror=alert(1)> & Co';
 
 /** A virtualised list in its own scroller: it reuses twelve rows, and loads 50 tours at a time. */

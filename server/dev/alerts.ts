@@ -6,8 +6,6 @@ import { createReminders } from '../src/modules/alerts/reminders.ts';
 import { deliverAllAlerts } from './deliver-all-alerts.ts';
 import type { FakeDependencies } from './fake-dependencies.ts';
 
-export { seedAlerts } from './demo/alerts.ts';
-
 const pushSchema = z.object({ token: z.string(), title: z.string(), body: z.string() });
 const permissionSchema = z.object({ permission: z.enum(['granted', 'denied']) });
 

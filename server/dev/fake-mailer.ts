@@ -1,6 +1,6 @@
 import type { Mailer, MailMessage } from '../src/mail/mailer.ts';
 
-export interface FakeMailer extends Mailer {
+interface FakeMailer extends Mailer {
   messages: MailMessage[];
 }
 

@@ -1,6 +1,6 @@
 import type { PushSender } from '../src/modules/alerts/push-sender.ts';
 
-export interface FakePushSender extends PushSender {
+interface FakePushSender extends PushSender {
   pushes: { token: string; title: string; body: string; tourId: string | null }[];
 }
 

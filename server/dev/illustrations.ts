@@ -11,7 +11,7 @@ export const ILLUSTRATION_NAMES = [
   'office',
   'villa',
 ] as const;
-export type IllustrationName = (typeof ILLUSTRATION_NAMES)[number];
+type IllustrationName = (typeof ILLUSTRATION_NAMES)[number];
 
 /** Renders an illustration as a JPEG, the form in which a tour host would serve it. */
 export function renderIllustration(name: IllustrationName): Promise<Buffer> {

@@ -3,7 +3,6 @@ import type pg from 'pg';
 import type { FakeDependencies } from '../dev/fake-dependencies.ts';
 
 export const START_TIME = '2027-01-10T12:00:00.000Z';
-export const TODAY = '2027-01-10';
 export const PUBLIC_BASE_URL = 'https://panokeep.example';
 
 /**

@@ -18,7 +18,6 @@ const sessionSchema = z.object({
 
 export type Session = z.infer<typeof sessionSchema>;
 export type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
-export type SessionStore = ReturnType<typeof createSessionStore>;
 
 type AccessTokenClaims = { sub: string; role: string | null; iat: number; exp: number };
 

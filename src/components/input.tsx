@@ -5,7 +5,7 @@ import { colors, typography } from '@/theme/tokens';
 
 import { MAX_FONT_SCALE } from './text';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 

@@ -4,7 +4,7 @@ import { colors, fonts, typography, type ColorName } from '@/theme/tokens';
 
 export const MAX_FONT_SCALE = 1.6;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   preset?: keyof typeof typography;
   color?: ColorName;
   weight?: keyof typeof fonts;

@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 export type CalendarDate = string;
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
-export type Instant = string | number;
+type Instant = string | number;
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 export const MS_PER_DAY = 86_400_000;

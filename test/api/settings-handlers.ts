@@ -2,7 +2,7 @@ import type { TimeZone } from '@/features/settings/time-zones';
 
 import type { FakeServer } from './fake-server';
 
-export const TIME_ZONES: TimeZone[] = [
+const TIME_ZONES: TimeZone[] = [
   {
     name: 'America/New_York',
     aliases: ['America/Detroit'],

@@ -13,7 +13,7 @@ export interface FoundLink extends PageLink {
   element: Element;
 }
 
-export interface ScanResult {
+interface ScanResult {
   links: FoundLink[];
   shadowRoots: ShadowRoot[];
 }

@@ -21,7 +21,7 @@ export function getCurrencyDigits(currency: string): number {
   return digits;
 }
 
-export type PriceResult = { isValid: true; price: string } | { isValid: false; message: string };
+type PriceResult = { isValid: true; price: string } | { isValid: false; message: string };
 
 /** Converts "86,4" or "86.40" to a decimal string with exactly the currency's fraction digits. */
 export function parsePrice(text: string, currency: string): PriceResult {

@@ -1,7 +1,7 @@
 import { renderTemplate } from '../lib/templates.ts';
 import type { MailMessage } from './mailer.ts';
 
-export interface EmailLink {
+interface EmailLink {
   label: string;
   url: string;
 }
@@ -14,7 +14,7 @@ export interface EmailItem {
 }
 
 /** Every field is plain text. The layout escapes it. */
-export interface EmailContent {
+interface EmailContent {
   subject: string;
   heading: string;
   paragraphs: string[];

@@ -17,7 +17,7 @@ export interface Transport {
   timeoutMs: number;
 }
 
-export interface OutboundRequest<Result> {
+interface OutboundRequest<Result> {
   url: string;
   accept: string;
   readResponse(response: Dispatcher.ResponseData, finalUrl: URL): Promise<Result>;

@@ -5,7 +5,7 @@ export interface PageMetadata {
   imageUrl: string | null;
 }
 
-export interface MetadataParser {
+interface MetadataParser {
   /** Ignores input once the document's head has ended. */
   write: (chunk: Uint8Array) => void;
   isHeadComplete(): boolean;

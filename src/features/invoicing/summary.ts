@@ -6,7 +6,7 @@ import { formatCount } from '@/lib/pluralize';
 import { type Charges, collectCharges, sumCharges } from './charges';
 import { getForecasts } from './forecast';
 
-export type Summary = {
+type Summary = {
   /** Empty when tours are flagged and none of them has a price. */
   toInvoiceTotals: Money[];
   forecastTotals: Money[];

@@ -13,7 +13,7 @@ type FilterDefinition = {
 };
 
 /** `count` is null for a chip that the plan locks. */
-export type FilterChip = { filter: TourFilter; label: string; count: number | null };
+type FilterChip = { filter: TourFilter; label: string; count: number | null };
 
 const FILTER_DEFINITIONS: FilterDefinition[] = [
   { filter: 'all', label: 'All' },

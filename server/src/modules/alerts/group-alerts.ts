@@ -3,7 +3,7 @@ import type { CurrentAlert } from './current-alerts.ts';
 
 const MAX_SEPARATE_PUSH_COUNT = 5;
 
-export interface AlertGroup {
+interface AlertGroup {
   alerts: CurrentAlert[];
   /** The message summarises outages, so further offline alerts are held after it. */
   startsHold: boolean;

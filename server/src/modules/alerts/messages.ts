@@ -3,13 +3,13 @@ import type { AlertRow } from '../../db/schema/alerts.ts';
 type FailedCheck = Pick<AlertRow, 'httpStatus' | 'error'>;
 
 /** What an alert's text is made from. daysLeft is null for an offline alert. */
-export interface AlertFacts extends FailedCheck {
+interface AlertFacts extends FailedCheck {
   tourTitle: string;
   clientName: string | null;
   daysLeft: number | null;
 }
 
-export interface AlertMessage {
+interface AlertMessage {
   title: string;
   body: string;
 }

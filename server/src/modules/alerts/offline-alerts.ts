@@ -2,7 +2,7 @@ import type { Database } from '../../db/client.ts';
 import { alerts, type AlertRow } from '../../db/schema/alerts.ts';
 import { queueDeliveries } from './queue-deliveries.ts';
 
-export interface Outage extends Pick<AlertRow, 'studioId' | 'tourId' | 'httpStatus' | 'error'> {
+interface Outage extends Pick<AlertRow, 'studioId' | 'tourId' | 'httpStatus' | 'error'> {
   offlineSince: Date;
 }
 

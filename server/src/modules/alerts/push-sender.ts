@@ -11,7 +11,7 @@ import { createAlertMessage, createSummaryMessage } from './messages.ts';
 /** Limits the backlog of a device that has not fetched for a long time. */
 export const PUSH_LIFETIME_MS = 7 * DAY_MS;
 
-export interface PushData {
+interface PushData {
   /** The tour that a tap opens. Null for a summary. */
   tourId: string | null;
   alertIds: string[];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { alertKindEnum } from '../../db/schema/alerts.ts';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
 
-export const alertSchema = z
+const alertSchema = z
   .object({
     id: idSchema,
     kind: z.enum(alertKindEnum.enumValues),

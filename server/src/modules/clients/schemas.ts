@@ -8,7 +8,7 @@ import {
   notesSchema,
 } from '../../http/schemas.ts';
 
-export const clientNameSchema = createLineSchema(120).min(1, "Enter the client's name.");
+const clientNameSchema = createLineSchema(120).min(1, "Enter the client's name.");
 
 export const clientChangesSchema = z
   .object({

@@ -3,7 +3,7 @@ import type { FetchErrorCode } from '../../outbound/fetch-error.ts';
 import type { PageResponse, PageResult } from '../../outbound/fetcher.ts';
 import { findPlatform } from '../links/platforms.ts';
 
-export type CheckOutcome = Pick<HealthCheckRow, 'result' | 'httpStatus' | 'error'>;
+type CheckOutcome = Pick<HealthCheckRow, 'result' | 'httpStatus' | 'error'>;
 
 /** Errors that a visitor's browser would not meet. */
 const INCONCLUSIVE_ERROR_CODES = new Set<FetchErrorCode>([

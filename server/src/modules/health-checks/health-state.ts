@@ -10,7 +10,7 @@ const MIN_RETRY_DELAY_MS = 15 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 3 * HOUR_MS;
 const MAX_RETRY_AFTER_MS = DAY_MS;
 
-export type HealthState = Soft404State &
+type HealthState = Soft404State &
   Pick<
     TourRow,
     | 'health'

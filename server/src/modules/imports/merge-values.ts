@@ -6,7 +6,7 @@ import type { ImportValues } from './import-row.ts';
 
 export type StoredTour = TourRow & { clientName: string | null };
 
-export interface Merge {
+interface Merge {
   /** The row's values for the fields that the tour leaves empty. */
   fills: ImportValues;
   filledLabels: string[];

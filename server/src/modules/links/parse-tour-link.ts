@@ -26,8 +26,7 @@ export interface TourLink {
   urlKey: string;
 }
 
-export type ParsedTourLink =
-  { isValid: true; link: TourLink } | { isValid: false; message: string };
+type ParsedTourLink = { isValid: true; link: TourLink } | { isValid: false; message: string };
 
 /** Parses a link, an embed snippet or a sentence with one link in it. Makes no request. */
 export function parseTourLink(text: string): ParsedTourLink {

@@ -14,7 +14,7 @@ const AMOUNT_PATTERNS: Record<DecimalSeparator, RegExp> = {
   comma: /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?$/,
 };
 
-export interface PriceParts {
+interface PriceParts {
   numberText: string;
   /** The text around the number, such as `$` or `EUR`; empty when there is none. */
   sign: string;

@@ -1,14 +1,14 @@
 /** The value that a cell has under each format. A format that cannot read the cell is omitted. */
 export type Readings<Format extends string> = Partial<Record<Format, string>>;
 
-export interface FormatQuestion<Format extends string> {
+interface FormatQuestion<Format extends string> {
   /** The text of the first cell that the formats read differently. */
   example: string;
   choices: { format: Format; value: string }[];
   answer: Format | null;
 }
 
-export interface ColumnFormat<Format extends string> {
+interface ColumnFormat<Format extends string> {
   /** Null when the column does not settle the format and the user has not answered. */
   format: Format | null;
   question: FormatQuestion<Format> | null;

@@ -3,7 +3,7 @@ import type { Readings } from './column-format.ts';
 import { toKeyword } from './text.ts';
 
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MAX_DATE_TEXT_LENGTH = 80;
 const MONTH_NAME_LOCALES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt', 'sv', 'da', 'pl'];

@@ -20,7 +20,7 @@ import type { PriceValues } from './price-column.ts';
 
 const MAX_GALLERY_ORDER = 1_000_000;
 
-export interface RowInput {
+interface RowInput {
   rowNumber: number;
   cells: Map<ImportField, Cell>;
   headers: Map<ImportField, string>;
