@@ -47,7 +47,7 @@ export function AccountChooser({ devApi, onClose }: AccountChooserProps) {
   const [accounts, setAccounts] = useState<DevAccount[]>([]);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const isEmailValid = /^\S+@\S+\.\S+$/.test(email.trim());
-  const submit = () => isEmailValid && onClose(email.trim());
+  const submitForm = () => isEmailValid && onClose(email.trim());
 
   useEffect(() => {
     devApi.listAccounts().then(setAccounts, () => setHasLoadFailed(true));
@@ -74,14 +74,14 @@ export function AccountChooser({ devApi, onClose }: AccountChooserProps) {
                 label="E-mail address"
                 value={email}
                 onChangeText={setEmail}
-                onSubmitEditing={submit}
+                onSubmitEditing={submitForm}
                 inputMode="email"
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="go"
               />
             </FieldGroup>
-            <Button label="Sign in" disabled={!isEmailValid} onPress={submit} />
+            <Button label="Sign in" disabled={!isEmailValid} onPress={submitForm} />
             {hasLoadFailed && <Notice message="The dev server isn’t answering. Is it running?" />}
             <View>
               {accounts.map((account) => (

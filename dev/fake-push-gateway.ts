@@ -44,8 +44,8 @@ export function createFakePushGateway(api: ApiClient): PushGateway {
     },
     onReceive(handler) {
       // A poll fails while the server restarts. The next one fetches the same pushes.
-      const poll = () => showRecordedPushes(handler).catch(() => undefined);
-      const timer = setInterval(poll, POLL_INTERVAL_MS);
+      const pollPushes = () => showRecordedPushes(handler).catch(() => undefined);
+      const timer = setInterval(pollPushes, POLL_INTERVAL_MS);
       return () => clearInterval(timer);
     },
     onOpen(handler) {

@@ -21,7 +21,7 @@ export function setAirplaneMode(isOn) {
   act(() => listeners.forEach((listener) => listener({ isConnected: !isOn })));
 }
 
-export function withAirplaneMode(adapter) {
+export function createNetworkAdapter(adapter) {
   return (config) =>
     isAirplaneModeOn
       ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config))

@@ -9,14 +9,14 @@ import { resetNetwork } from './network';
 configure({ asyncUtilTimeout: 15_000 });
 
 // Cache expiry timers must not keep Jest's process alive.
-function unref(timer) {
+function unrefTimer(timer) {
   timer.unref?.();
   return timer;
 }
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => unref(setTimeout(callback, delayMs)),
+  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
   clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => unref(setInterval(callback, delayMs)),
+  setInterval: (callback, delayMs) => unrefTimer(setInterval(callback, delayMs)),
   clearInterval: (timer) => clearInterval(timer),
 });
 

@@ -55,7 +55,7 @@ export async function launchExtensionBrowser() {
     return openPopupTab();
   }
 
-  async function pair(serverUrl, code) {
+  async function pairWithServer(serverUrl, code) {
     const popup = await openPopup();
     await submitPairingForm(popup, serverUrl, code);
     await popup.getByText(/^Connected to/).waitFor();
@@ -67,7 +67,7 @@ export async function launchExtensionBrowser() {
     page,
     openPopup,
     openPopupTab,
-    pair,
+    pairWithServer,
     getBadgeText: () => worker.evaluate(() => chrome.action.getBadgeText({})),
   };
 }

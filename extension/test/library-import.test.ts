@@ -13,7 +13,7 @@ beforeAll(async () => {
   fixtures = await startFixtureServer();
   studio = await createStudio(server.url, 'studio');
   browser = await launchExtensionBrowser();
-  await browser.pair(server.url, await studio.createPairingCode());
+  await browser.pairWithServer(server.url, await studio.createPairingCode());
 });
 
 afterAll(() => Promise.all([browser?.context.close(), fixtures?.stop(), server?.stop()]));

@@ -33,7 +33,7 @@ afterEach(() => browser.context.close());
 
 async function pairStudio(plan = 'studio') {
   const studio = await createStudio(server.url, plan);
-  await browser.pair(server.url, await studio.createPairingCode());
+  await browser.pairWithServer(server.url, await studio.createPairingCode());
   return studio;
 }
 

@@ -75,16 +75,16 @@ async function showWaitingPushes(api: ApiClient): Promise<Push[]> {
 }
 
 function pollInForeground(api: ApiClient, handler: PushHandler): () => void {
-  async function poll() {
+  async function pollPushes() {
     if (AppState.currentState !== 'active') return;
     // After a failure the pushes stay on the server for the next poll.
     const pushes = await showWaitingPushes(api).catch(() => []);
     for (const { tourId } of pushes) handler({ tourId });
   }
 
-  void poll();
-  const timer = setInterval(poll, FOREGROUND_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', poll);
+  void pollPushes();
+  const timer = setInterval(pollPushes, FOREGROUND_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', pollPushes);
   return () => {
     clearInterval(timer);
     subscription.remove();

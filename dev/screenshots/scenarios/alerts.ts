@@ -8,7 +8,7 @@ const LONG_TITLE =
 
 async function addTourEndingInAWeek(http: ScenarioContext['http'], title: string, name: string) {
   const url = `https://tours.example/${encodeURIComponent(title)}`;
-  // The owner's studio is in New York, where the date can differ from this machine's.
+  // The owner's studio is in New York, where the date can differ from the local one.
   const today = new Date().toLocaleDateString('sv-SE', { timeZone: 'America/New_York' });
   const termEndDate = dayjs(today).add(7, 'day').format('YYYY-MM-DD');
   const { data: client } = await http.post('/clients', { name });

@@ -19,7 +19,7 @@ export class FetchError extends Error {
   }
 }
 
-/** Errors of this machine or its network, which say nothing about the remote host. */
+/** Errors of the server or its network, which say nothing about the remote host. */
 const LOCAL_ERROR_CODES = new Set([
   'ENETUNREACH',
   'ENETDOWN',

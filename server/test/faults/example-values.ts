@@ -25,19 +25,24 @@ function createNamedValues() {
 
 /** A valid value for a JSON schema, with every optional property. getId gives a field's record id. */
 export function createExample(schema, name, getId) {
-  const create = (childSchema, childName = name) => createExample(childSchema, childName, getId);
-  if (schema.$ref) return create(openApiDocument.components.schemas[schema.$ref.split('/').pop()]);
+  const createChild = (childSchema, childName = name) =>
+    createExample(childSchema, childName, getId);
+  if (schema.$ref)
+    return createChild(openApiDocument.components.schemas[schema.$ref.split('/').pop()]);
   const [variant] = schema.anyOf ?? schema.oneOf ?? schema.allOf ?? [];
-  if (variant) return create(variant);
+  if (variant) return createChild(variant);
   if (schema.enum) return schema.enum[0];
 
   switch ([schema.type].flat()[0]) {
     case 'object':
       return Object.fromEntries(
-        Object.entries(schema.properties ?? {}).map(([key, child]) => [key, create(child, key)]),
+        Object.entries(schema.properties ?? {}).map(([key, child]) => [
+          key,
+          createChild(child, key),
+        ]),
       );
     case 'array':
-      return [create(schema.items)];
+      return [createChild(schema.items)];
     case 'boolean':
       return false;
     case 'integer':

@@ -12,11 +12,11 @@ const UNBILLED = { unsettledRenewals: [buildUnsettledRenewal()] };
 const UNPAID = { unsettledRenewals: [buildUnsettledRenewal({ invoiceStatus: 'invoiced' })] };
 const INVOICED_CURRENT = { invoiceStatus: 'invoiced', invoiceTerm: 'current' };
 
-const collect = (tours) =>
+const buildCharges = (tours) =>
   collectCharges(rankTours(tours.map(buildTour), { today: '2027-01-10', hasPaidFeatures: true }));
 
 const getStages = (tour) =>
-  Object.entries(collect([tour])).flatMap(([stage, charges]) => charges.map(() => stage));
+  Object.entries(buildCharges([tour])).flatMap(([stage, charges]) => charges.map(() => stage));
 
 it.each([
   ['due and not invoiced', EXPIRING, ['toInvoice']],
@@ -39,7 +39,9 @@ it.each([
 });
 
 it('prices a past renewal as recorded, not at the current price', () => {
-  const { unbilledRenewals } = collect([{ ...UNBILLED, renewalPrice: '900', currency: 'JPY' }]);
+  const { unbilledRenewals } = buildCharges([
+    { ...UNBILLED, renewalPrice: '900', currency: 'JPY' },
+  ]);
 
   expect(unbilledRenewals[0].price).toEqual({ amount: '120.00', currency: 'USD' });
 });
@@ -47,7 +49,7 @@ it('prices a past renewal as recorded, not at the current price', () => {
 it('lists every unsettled renewal exactly once', () => {
   fc.assert(
     fc.property(toursArbitrary, (tours) => {
-      const charges = Object.values(collect(tours)).flat();
+      const charges = Object.values(buildCharges(tours)).flat();
       const listedIds = charges.flatMap((charge) => charge.renewal?.id ?? []);
       const expectedIds = tours.flatMap((tour) => tour.unsettledRenewals.map(({ id }) => id));
 
@@ -59,7 +61,7 @@ it('lists every unsettled renewal exactly once', () => {
 
 it('totals each client per currency, and puts tours without a client last', () => {
   const oakline = { ...EXPIRING, clientId: 'oakline', clientName: 'Oakline Realty' };
-  const { toInvoice } = collect([
+  const { toInvoice } = buildCharges([
     { termEndDate: '2027-01-01' },
     { ...oakline, renewalPrice: '120.00' },
     { ...oakline, renewalPrice: '86.40' },

@@ -1,14 +1,14 @@
 import { buildTour } from '../../../test/api/tour-factory';
 import { getForecasts } from './forecast';
 
-const forecast = (tours) =>
+const buildForecasts = (tours) =>
   getForecasts(
     tours.map((tour) => buildTour({ renewalPrice: '100.00', termMonths: 12, ...tour })),
     '2027-01-10',
   );
 
 const getRenewalMonths = (tour) =>
-  forecast([tour])
+  buildForecasts([tour])
     .flatMap(({ months }) => months)
     .flatMap(({ date, renewals }) => renewals.map(() => date.slice(0, 7)));
 
@@ -29,7 +29,7 @@ it.each([
 });
 
 it('gives each currency its own forecast, the most renewals first', () => {
-  const forecasts = forecast([
+  const forecasts = buildForecasts([
     { termEndDate: '2027-02-01', currency: 'EUR' },
     { termEndDate: '2027-01-31', termMonths: 1, renewalPrice: '9.99' },
   ]);
@@ -41,7 +41,9 @@ it('gives each currency its own forecast, the most renewals first', () => {
 });
 
 it('counts a tour without a price once, however often it renews', () => {
-  const [result] = forecast([{ termEndDate: '2027-02-01', termMonths: 3, renewalPrice: null }]);
+  const [result] = buildForecasts([
+    { termEndDate: '2027-02-01', termMonths: 3, renewalPrice: null },
+  ]);
 
   expect(result).toMatchObject({ renewalCount: 4, unpricedTourCount: 1 });
 });

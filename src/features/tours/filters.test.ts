@@ -2,13 +2,13 @@ import { buildTour } from '../../../test/api/tour-factory';
 import { rankTours } from './attention';
 import { getFilterChips, searchTours } from './filters';
 
-const rank = (tours, hasPaidFeatures = true) =>
+const buildRankedTours = (tours, hasPaidFeatures = true) =>
   rankTours(tours.map(buildTour), { today: '2027-01-10', hasPaidFeatures });
 
 const getCounts = (chips) => Object.fromEntries(chips.map(({ label, count }) => [label, count]));
 
 it('counts each chip, with expired tours under Expiring', () => {
-  const tours = rank([
+  const tours = buildRankedTours([
     { termEndDate: '2027-01-01', invoiceStatus: 'paid' },
     { termEndDate: '2027-01-15' },
     { health: 'offline' },
@@ -26,7 +26,7 @@ it('counts each chip, with expired tours under Expiring', () => {
 });
 
 it('omits the Needs term date and Archived chips when no such tour exists', () => {
-  const tours = rank([{ termEndDate: '2027-06-01' }]);
+  const tours = buildRankedTours([{ termEndDate: '2027-06-01' }]);
 
   expect(getFilterChips(tours, tours, true).map((chip) => chip.label)).toEqual([
     'All',
@@ -37,11 +37,11 @@ it('omits the Needs term date and Archived chips when no such tour exists', () =
 });
 
 it('keeps a chip that the search empties', () => {
-  expect(getCounts(getFilterChips(rank([{}]), [], true))['Needs term date']).toBe(0);
+  expect(getCounts(getFilterChips(buildRankedTours([{}]), [], true))['Needs term date']).toBe(0);
 });
 
 it('gives paid chips no count on the Free plan', () => {
-  const tours = rank([{ termEndDate: '2027-01-15' }], false);
+  const tours = buildRankedTours([{ termEndDate: '2027-01-15' }], false);
 
   expect(getCounts(getFilterChips(tours, tours, false))).toEqual({
     All: 1,
@@ -52,7 +52,7 @@ it('gives paid chips no count on the Free plan', () => {
 });
 
 it('searches the title and the client name together', () => {
-  const tours = rank([
+  const tours = buildRankedTours([
     { id: 'match', title: 'Smith loft', clientName: 'Oakline Realty' },
     { id: 'other', title: 'Smith loft', clientName: 'Crestview Homes' },
   ]);

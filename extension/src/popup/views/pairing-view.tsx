@@ -20,7 +20,7 @@ export function PairingView({ savedServerUrl }: { savedServerUrl: string }) {
   const pairing = usePairMutation();
   const serverUrl = parseServerUrl(address);
 
-  function submit(event: FormEvent) {
+  function submitForm(event: FormEvent) {
     event.preventDefault();
     setIsSubmitted(true);
     if (serverUrl && isCompletePairingCode(code)) pairing.mutate({ serverUrl, code });
@@ -45,7 +45,7 @@ export function PairingView({ savedServerUrl }: { savedServerUrl: string }) {
   const addressError = getAddressError();
 
   return (
-    <form className="form" onSubmit={submit} onChange={clearErrors}>
+    <form className="form" onSubmit={submitForm} onChange={clearErrors}>
       <BrandHeader status="Not connected" />
       <main className="scroller content">
         <section className="hero">

@@ -59,8 +59,8 @@ describe('POST /auth/google', () => {
   });
 
   it("returns 503 when Google's keys cannot be fetched", async () => {
-    const keySet = () => Promise.reject(new errors.JWKSTimeout());
-    context.verifyIdToken = createIdTokenVerifier(keySet, ['client-id'], context.clock);
+    const getKey = () => Promise.reject(new errors.JWKSTimeout());
+    context.verifyIdToken = createIdTokenVerifier(getKey, ['client-id'], context.clock);
 
     expect((await postIdToken()).status).toBe(503);
   });

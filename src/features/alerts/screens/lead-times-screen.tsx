@@ -51,7 +51,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
     navigation.goBack();
   }
 
-  function save() {
+  function saveLeadTimes() {
     const reminderLeadDays = form.addCustomLead();
     if (!reminderLeadDays) return;
     updateStudio.mutate({ reminderLeadDays }, { onSuccess: finishSave, onError: showError });
@@ -71,7 +71,7 @@ function LeadTimesForm({ studio }: { studio: Studio }) {
           className="flex-1"
           isLoading={updateStudio.isPending}
           disabled={isDisabled || !form.isDirty}
-          onPress={save}
+          onPress={saveLeadTimes}
         />
       }
     >

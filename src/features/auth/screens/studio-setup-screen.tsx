@@ -21,7 +21,7 @@ export function StudioSetupScreen({ notices }: { notices: ReactNode }) {
   });
   const name = useWatch({ control: form.control, name: 'name' });
 
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     createStudio.mutate(values, {
       onSuccess: playHaptic,
       onError: (error) => showFormError(error, form),
@@ -38,7 +38,7 @@ export function StudioSetupScreen({ notices }: { notices: ReactNode }) {
           className="flex-1"
           disabled={isOffline}
           isLoading={createStudio.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

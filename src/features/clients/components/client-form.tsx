@@ -63,8 +63,11 @@ export function ClientForm({ client }: { client?: Client }) {
   });
 
   function getNextFieldProps(name: keyof ClientFormValues) {
-    const onSubmitEditing = () => form.setFocus(name);
-    return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing } as const;
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(name),
+    } as const;
   }
 
   return (

@@ -27,8 +27,8 @@ export function ClientDetailScreen({ route }: StaticScreenProps<{ clientId: stri
   const navigation = useNavigation();
   const { data: client, error: clientError, refetch: refetchClient } = useClient(clientId);
   const { data: allTours, error: toursError, refetch: refetchTours } = useTours();
-  const refetch = () => Promise.all([refetchClient(), refetchTours()]);
-  const listProps = useListProps(refetch);
+  const refetchScreen = () => Promise.all([refetchClient(), refetchTours()]);
+  const listProps = useListProps(refetchScreen);
   const { canEdit } = useClientAccess();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
@@ -45,7 +45,7 @@ export function ClientDetailScreen({ route }: StaticScreenProps<{ clientId: stri
       <ClientPlaceholder
         isMissing={client === null}
         error={clientError ?? toursError}
-        onRetry={refetch}
+        onRetry={refetchScreen}
       />
     );
   }
@@ -77,7 +77,7 @@ export function ClientDetailScreen({ route }: StaticScreenProps<{ clientId: stri
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-4">
-            <ClientNotices onRetry={refetch} />
+            <ClientNotices onRetry={refetchScreen} />
             <ClientOverview client={client} tours={tours} />
             {tours.length > 0 && <SectionHeader title="Tours" className="pt-2" />}
           </View>

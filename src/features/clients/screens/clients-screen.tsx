@@ -46,8 +46,8 @@ export function ClientsScreen() {
   const [query, setQuery] = useState('');
   const { data: clients, error: clientsError, refetch: refetchClients } = useClients();
   const { data: tours, error: toursError, refetch: refetchTours } = useTours();
-  const refetch = () => Promise.all([refetchClients(), refetchTours()]);
-  const listProps = useListProps(refetch);
+  const refetchScreen = () => Promise.all([refetchClients(), refetchTours()]);
+  const listProps = useListProps(refetchScreen);
   const { hasPaidFeatures } = useStudio().data;
   const isOffline = useIsOffline();
   const { isLocked, canEdit } = useClientAccess();
@@ -63,7 +63,7 @@ export function ClientsScreen() {
     if (hasClients) return <NoResults query={query} onClear={() => setQuery('')} />;
     if (!clients || !tours) {
       const error = clientsError ?? toursError;
-      if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+      if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetchScreen} />;
       return <SkeletonList leading="avatar" />;
     }
     if (!hasPaidFeatures) {
@@ -116,7 +116,9 @@ export function ClientsScreen() {
                 )
               }
             />
-            {(hasClients || hasPaidFeatures || isOffline) && <ClientNotices onRetry={refetch} />}
+            {(hasClients || hasPaidFeatures || isOffline) && (
+              <ClientNotices onRetry={refetchScreen} />
+            )}
             {hasClients && (
               <SearchBar value={query} onChangeText={setQuery} placeholder="Search clients" />
             )}

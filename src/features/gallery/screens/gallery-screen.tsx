@@ -14,7 +14,7 @@ export function GalleryScreen() {
   const { data: gallery, error: galleryError, refetch: refetchGallery } = useGallery();
   const { data: tours, error: toursError, refetch: refetchTours } = useTours();
   const shownTours = useMemo(() => getShownTours(tours ?? []), [tours]);
-  const refetch = () => Promise.all([refetchGallery(), refetchTours()]);
+  const refetchScreen = () => Promise.all([refetchGallery(), refetchTours()]);
 
   if (!gallery || !tours) {
     const error = galleryError ?? toursError;
@@ -22,7 +22,7 @@ export function GalleryScreen() {
       <ScrollScreen>
         <TabHeader title="Gallery" />
         {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+          <ErrorState message={getErrorMessage(error)} onRetry={refetchScreen} />
         ) : (
           <GallerySkeleton />
         )}
@@ -36,13 +36,13 @@ export function GalleryScreen() {
       <ShownTourList
         shownTours={shownTours}
         hasTours={activeTourCount > 0}
-        onRefresh={refetch}
+        onRefresh={refetchScreen}
         header={
           <GalleryHeader
             gallery={gallery}
             shownTours={shownTours}
             activeTourCount={activeTourCount}
-            onRetry={refetch}
+            onRetry={refetchScreen}
           />
         }
       />

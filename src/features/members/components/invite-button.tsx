@@ -44,7 +44,7 @@ export function InviteButton({ disabled }: { disabled: boolean }) {
     );
   }
 
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     createInvite.mutate(values, {
       onSuccess: finishInvite,
       onError: (error) => form.setError('email', { message: getErrorMessage(error) }),
@@ -66,7 +66,7 @@ export function InviteButton({ disabled }: { disabled: boolean }) {
         title="Invite someone"
         subtitle="Members add and edit tours and clients, and get alerts."
         footer={
-          <Button label="Send invitation" isLoading={createInvite.isPending} onPress={submit} />
+          <Button label="Send invitation" isLoading={createInvite.isPending} onPress={submitForm} />
         }
       >
         <FieldGroup>
@@ -80,7 +80,7 @@ export function InviteButton({ disabled }: { disabled: boolean }) {
             autoCorrect={false}
             autoFocus
             returnKeyType="send"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
         </FieldGroup>
         <Text preset="secondary" color="text-muted">

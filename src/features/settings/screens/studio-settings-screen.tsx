@@ -53,7 +53,7 @@ export function StudioSettingsScreen() {
     navigation.goBack();
   }
 
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     updateStudio.mutate(
       { ...(isRenamed && values), timeZone: chosenTimeZone },
       { onSuccess: finishSave, onError: (error) => showFormError(error, form) },
@@ -69,7 +69,7 @@ export function StudioSettingsScreen() {
           className="flex-1"
           disabled={!canEdit || !isChanged}
           isLoading={updateStudio.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
       contentClassName="gap-4 pt-2"

@@ -20,16 +20,17 @@ export function ConnectionNotice({ list }: { list: AttentionList }) {
 
   const isFromToday = toCalendarDate(dataUpdatedAt) === today;
   const listAge = `List from ${isFromToday ? formatTime(dataUpdatedAt) : formatDateTime(dataUpdatedAt, today)}.`;
-  const retry = () => void refetch();
+  const retryLoad = () => void refetch();
 
-  if (isOffline) return <OfflineBanner message={`${listAge} Editing is paused.`} onRetry={retry} />;
+  if (isOffline)
+    return <OfflineBanner message={`${listAge} Editing is paused.`} onRetry={retryLoad} />;
   if (!error) return null;
   return (
     <Notice
       tone="danger"
       title="Couldn't refresh"
       message={`${listAge} ${getErrorMessage(error)}`}
-      action={{ label: 'Retry', onPress: retry }}
+      action={{ label: 'Retry', onPress: retryLoad }}
     />
   );
 }

@@ -20,19 +20,19 @@ export interface PriceCell {
 /** `currencyText` is the row's currency column, and `headerSign` the sign in the price header. */
 export function parsePriceCell(cell: Cell, currencyText: string, headerSign: string): PriceCell {
   const { text, isNumber } = cell;
-  const reject = (error: string) => ({ text, readings: {}, sign: '', error });
+  const rejectPrice = (error: string) => ({ text, readings: {}, sign: '', error });
 
   const columnSign = isEmptyValue(currencyText) ? '' : currencyText;
   const columnCurrency = getOnlyCurrency(columnSign);
   if (isUnknownSign(columnSign)) {
-    return reject(`${quoteText(columnSign)} isn’t a currency. Use a code such as USD or EUR.`);
+    return rejectPrice(`${quoteText(columnSign)} isn’t a currency. Use a code such as USD or EUR.`);
   }
   if (isEmptyValue(text)) return { text, readings: {}, sign: '', currency: columnCurrency };
 
   const parts = splitPrice(text);
   const readings = parts && getAmountReadings(parts.numberText);
   if (!readings || !selectReading(readings, null) || isUnknownSign(parts.sign)) {
-    return reject(`${quoteText(text)} isn’t a price. Use one amount, such as 120 or 86.40.`);
+    return rejectPrice(`${quoteText(text)} isn’t a price. Use one amount, such as 120 or 86.40.`);
   }
 
   const sign = parts.sign || columnSign || getFormatSign(cell.numberFormat) || headerSign;
@@ -40,7 +40,7 @@ export function parsePriceCell(cell: Cell, currencyText: string, headerSign: str
   const currency =
     findCurrencies(sign).find((candidate) => candidate === statedCurrency) ?? getOnlyCurrency(sign);
   if (columnCurrency && currency !== columnCurrency) {
-    return reject(`The price ${quoteText(text)} isn’t in ${columnCurrency}.`);
+    return rejectPrice(`The price ${quoteText(text)} isn’t in ${columnCurrency}.`);
   }
 
   // `1.250` is how a currency with three decimals is written, and not a thousands group.
