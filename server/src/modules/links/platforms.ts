@@ -1,7 +1,7 @@
 export const TOUR_HOSTS = ['matterport', 'realsee', 'iguide', 'cloudpano', 'other'] as const;
 export type TourHost = (typeof TOUR_HOSTS)[number];
 
-export interface Platform {
+interface Platform {
   name: string;
   host: TourHost;
   /** Each domain also matches its subdomains. */
