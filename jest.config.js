@@ -10,6 +10,15 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+// The code under these tests differs between the platforms, so they also run on Android.
+const PLATFORM_SPECIFIC_TESTS = [
+  '<rootDir>/src/app.test.tsx',
+  '<rootDir>/src/components/**/*.test.tsx',
+  '<rootDir>/src/features/auth/*.test.tsx',
+  '<rootDir>/src/features/alerts/alert-settings.test.tsx',
+  '<rootDir>/src/features/tour-form/screens/add-tour-link.test.tsx',
+];
+
 function createProject(displayName, platform, testMatch) {
   return {
     displayName,
@@ -38,7 +47,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createProject('ios', 'ios', ['<rootDir>/src/**/*.test.{ts,tsx}']),
-    createProject('android', 'android', ['<rootDir>/src/**/*.test.tsx']),
+    createProject('android', 'android', PLATFORM_SPECIFIC_TESTS),
     createProject('acceptance', 'ios', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
   ],
 };
