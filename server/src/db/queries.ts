@@ -49,10 +49,10 @@ export function formatInstant<InstantColumn extends Column>(column: InstantColum
 
 // The batch writes send all rows as one JSON parameter. Every row must have the first row's keys.
 function createRecordSet(table: PgTable, rows: object[]) {
-  const keys = Object.keys(rows[0] ?? {});
-  const columnNames = keys.map(toSnakeCase);
+  const keyPairs = Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)] as const);
+  const columnNames = keyPairs.map(([, columnName]) => columnName);
   const records = rows.map((row) =>
-    Object.fromEntries(keys.map((key, index) => [columnNames[index], Reflect.get(row, key)])),
+    Object.fromEntries<unknown>(keyPairs.map(([key, name]) => [name, Reflect.get(row, key)])),
   );
   return {
     columns: sql.join(columnNames.map(sql.identifier), sql`, `),
