@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import { ConfirmSheet, FieldGroup, SelectField, showToast } from '@/components';
 import { invalidateTours } from '@/features/tours/tour-cache';
+import type { Tour } from '@/features/tours/types';
 import { formatCount } from '@/lib/pluralize';
 
 import { type Client, useClients, useDeleteClient } from '../queries';
@@ -13,20 +14,20 @@ const NO_CLIENT_OPTION = { value: 'none', label: 'No client' };
 
 interface DeleteClientSheetProps {
   client: Client;
-  /** Includes archived tours. */
-  tourCount: number;
+  tours: Tour[];
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function DeleteClientSheet({ client, tourCount, isOpen, onClose }: DeleteClientSheetProps) {
+export function DeleteClientSheet({ client, tours, isOpen, onClose }: DeleteClientSheetProps) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { data: clients = [] } = useClients();
   const deleteClient = useDeleteClient();
   const [reassignTo, setReassignTo] = useState('');
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);
-  const hasTours = tourCount > 0;
+  const hasTours = tours.length > 0;
+  const archiveNote = tours.some((tour) => tour.isArchived) ? ', counting the archive' : '';
   const clientOptions = clients
     .filter(({ id }) => id !== client.id)
     .map(({ id, name }) => ({ value: id, label: name }));
@@ -51,7 +52,7 @@ export function DeleteClientSheet({ client, tourCount, isOpen, onClose }: Delete
       title={hasTours ? 'Reassign the tours first' : `Delete ${client.name}?`}
       message={
         hasTours
-          ? `${client.name} can't be deleted with ${formatCount(tourCount, 'tour')} assigned. Choose who takes over. No tour is deleted.`
+          ? `${client.name} can't be deleted with ${formatCount(tours.length, 'tour')} assigned${archiveNote}. Choose who takes over. No tour is deleted.`
           : "Their contact details and notes will be deleted. This can't be undone."
       }
       confirmLabel={hasTours ? 'Reassign and delete' : 'Delete'}

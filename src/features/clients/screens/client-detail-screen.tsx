@@ -92,7 +92,7 @@ export function ClientDetailScreen({ route }: StaticScreenProps<{ clientId: stri
       />
       <DeleteClientSheet
         client={client}
-        tourCount={tours.length}
+        tours={tours}
         isOpen={isDeleteOpen}
         onClose={() => setIsDeleteOpen(false)}
       />
